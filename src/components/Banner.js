@@ -1,0 +1,105 @@
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { radii, sizes, spacing, useColors } from '../theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/**
+ * A tinted strip that states a condition. `detail` is a short figure at its end,
+ * `action` is `{ label, onPress }`, and `onDismiss` adds a close button.
+ */
+export function Banner({
+  tone = 'primary',
+  icon,
+  title,
+  message,
+  detail,
+  action,
+  onDismiss,
+  style,
+}) {
+  const colors = useColors();
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? title : null);
+  return (
+    <View
+      style={[
+        styles.banner,
+        { backgroundColor: colors[`${tone}Tint`] },
+        (action || onDismiss) && styles.withControl,
+        style,
+      ]}
+    >
+      {icon && <Icon name={icon} size={20} color={tone} />}
+      <View
+        accessible
+        role={isAlert ? 'alert' : 'status'}
+        aria-live="polite"
+        style={styles.texts}
+      >
+        <View style={styles.titleRow}>
+          <Text variant="label" color={tone} style={styles.title}>
+            {title}
+          </Text>
+          {detail ? (
+            <Text variant="label" color={tone}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {message ? (
+          <Text variant="secondary" color="text">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && (
+        <Touchable
+          label={action.accessibilityLabel ?? action.label}
+          onPress={action.onPress}
+          style={styles.action}
+        >
+          <Text variant="controlStrong" color={tone} align="center">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+      {onDismiss && (
+        <IconButton
+          label={`Dismiss: ${title}`}
+          icon="close"
+          color={tone}
+          onPress={onDismiss}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.card,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  withControl: { paddingRight: spacing.xs },
+  texts: { flex: 1, paddingVertical: spacing.md },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
+  action: {
+    minWidth: sizes.touchTarget,
+    maxWidth: '40%',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,79 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { radii, sizes, spacing, useColors } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { assertLabel, Touchable } from './Touchable';
+
+const VARIANT_COLORS = {
+  primary: { background: 'primary', content: 'onPrimary' },
+  tonal: { background: 'primaryTint', content: 'primary' },
+  neutral: { background: 'neutralTint', content: 'text' },
+  danger: { background: 'danger', content: 'onPrimary' },
+  dangerTonal: { background: 'dangerTint', content: 'danger' },
+  inverse: { background: 'onHeader', content: 'brand' },
+  text: { content: 'primary' },
+};
+
+/** `label` is the visible text; `accessibilityLabel` replaces it for screen readers. */
+export function Button({
+  label,
+  accessibilityLabel = label,
+  variant = 'primary',
+  isCompact = variant === 'text',
+  icon,
+  trailingIcon,
+  isLoading = false,
+  isDisabled = false,
+  onPress,
+  style,
+}) {
+  assertLabel('Button', label);
+  const colors = useColors();
+  const { background, content } = VARIANT_COLORS[variant];
+  return (
+    <Touchable
+      label={accessibilityLabel}
+      aria-busy={isLoading}
+      isDisabled={isDisabled || isLoading}
+      onPress={onPress}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        variant === 'text' && styles.textOnly,
+        { backgroundColor: colors[background] },
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
+      {icon && !isLoading && <Icon name={icon} size={20} color={content} />}
+      <Text
+        variant={isCompact ? 'bodyStrong' : 'rowTitle'}
+        color={content}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={20} color={content} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  compact: { minHeight: sizes.touchTarget },
+  textOnly: { paddingHorizontal: spacing.sm },
+  disabled: { opacity: 0.45 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,73 @@
+import { Modal, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, radii, spacing } from '../theme';
+import { Button } from './Button';
+import { Text } from './Text';
+
+/**
+ * A modal question, shown while mounted. `actions` hold `Button` props, from the
+ * top down. Android's back button calls `onRequestClose`.
+ */
+export function Dialog({ title, message, actions, onRequestClose, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onRequestClose}
+    >
+      <View
+        style={[
+          styles.backdrop,
+          { paddingTop: insets.top, paddingBottom: insets.bottom },
+        ]}
+      >
+        <View
+          aria-modal
+          role="alertdialog"
+          aria-label={title}
+          style={styles.dialog}
+        >
+          <ScrollView bounces={false} contentContainerStyle={styles.content}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {message ? <Text color="textSecondary">{message}</Text> : null}
+            {children}
+            <View style={styles.actions}>
+              {actions.map(action => (
+                <Button key={action.label} {...action} />
+              ))}
+            </View>
+          </ScrollView>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  backdrop: {
+    flex: 1,
+    paddingHorizontal: spacing.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.backdropTranslucent,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    flexShrink: 1,
+    marginVertical: spacing.lg,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  content: { gap: spacing.sm, padding: spacing.xl },
+  actions: { gap: spacing.sm, marginTop: spacing.md },
+}));

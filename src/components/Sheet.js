@@ -1,0 +1,144 @@
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { useReducedMotion } from 'react-native-reanimated';
+import { makeStyles, radii, spacing, useColors } from '../theme';
+import { OverlayHost } from './OverlayProvider';
+import { Text } from './Text';
+
+const BACKDROP_OPACITY = 0.55;
+
+/**
+ * A bottom sheet that its parent controls. A swipe, the backdrop and Android's
+ * back button call `onClose`; the sheet closes when `isVisible` turns false.
+ * The remaining props are those of `SheetContent`.
+ */
+export function Sheet({ isVisible, onClose, ...contentProps }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const isMotionReduced = useReducedMotion();
+  const sheetRef = useRef(null);
+  // Remounting after each close lets the sheet reopen during its exit animation.
+  const [closeCount, setCloseCount] = useState(0);
+
+  // The library keeps its first gesture callbacks, and the exit animation needs
+  // the content as it was while visible.
+  const visiblePropsRef = useRef({ onClose, contentProps });
+  if (isVisible) {
+    visiblePropsRef.current = { onClose, contentProps };
+  }
+
+  useEffect(() => {
+    if (isVisible) {
+      sheetRef.current.show();
+    } else if (sheetRef.current.isOpen()) {
+      sheetRef.current.hide();
+    }
+  }, [isVisible, closeCount]);
+
+  function requestClose() {
+    visiblePropsRef.current.onClose();
+    return false;
+  }
+
+  return (
+    <ActionSheet
+      key={closeCount}
+      ref={sheetRef}
+      gestureEnabled
+      animated={!isMotionReduced}
+      drawUnderStatusBar={false}
+      overlayColor={colors.backdrop}
+      defaultOverlayOpacity={BACKDROP_OPACITY}
+      backdropProps={{ role: 'button', 'aria-label': 'Close' }}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.handle}
+      onRequestClose={requestClose}
+      onClose={() => setCloseCount(count => count + 1)}
+      ExtraOverlayComponent={<OverlayHost />}
+    >
+      <View
+        aria-hidden={!isVisible}
+        style={[styles.body, !isVisible && styles.closing]}
+      >
+        <SheetContent {...visiblePropsRef.current.contentProps} />
+      </View>
+    </ActionSheet>
+  );
+}
+
+/**
+ * `header` and `footer` stay fixed around the scrolling `children`. Pass
+ * `isScrollable={false}` when `children` is a list that scrolls by itself.
+ */
+function SheetContent({
+  title,
+  subtitle,
+  accessory,
+  header,
+  footer,
+  isScrollable = true,
+  children,
+}) {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.titleRow}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        </View>
+        {accessory}
+      </View>
+      {header && <View style={styles.header}>{header}</View>}
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    marginTop: spacing.sm,
+    marginBottom: 0,
+    backgroundColor: colors.borderStrong,
+  },
+  body: { flexShrink: 1, paddingBottom: spacing.md },
+  closing: { pointerEvents: 'none' },
+  titleRow: {
+    paddingHorizontal: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  titles: { flex: 1, paddingVertical: spacing.md },
+  header: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  content: { paddingHorizontal: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+}));

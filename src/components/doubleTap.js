@@ -1,0 +1,31 @@
+const DOUBLE_TAP_INTERVAL_MS = 450;
+const DOUBLE_TAP_RADIUS = 24;
+
+// Shared by all controls: the second tap can land on a different control that
+// the first tap brought to the same position.
+let previousTap = null;
+
+/** Returns null for a keyboard or screen reader activation, which has no position. */
+function getTap(event) {
+  const { pageX, pageY } = event?.nativeEvent ?? {};
+  return pageX || pageY ? { pageX, pageY, timeMs: event.timeStamp } : null;
+}
+
+export function recordTap(event) {
+  previousTap = getTap(event);
+}
+
+export function isSecondTap(event) {
+  const tap = getTap(event);
+  if (!tap || !previousTap) {
+    return false;
+  }
+  const distance = Math.hypot(
+    tap.pageX - previousTap.pageX,
+    tap.pageY - previousTap.pageY,
+  );
+  return (
+    distance <= DOUBLE_TAP_RADIUS &&
+    tap.timeMs - previousTap.timeMs <= DOUBLE_TAP_INTERVAL_MS
+  );
+}

@@ -1,0 +1,3 @@
+export { AppThemeProvider } from './AppThemeProvider';
+export { makeStyles, useColors, useIsDark } from './themeHooks';
+export * from './tokens';
