@@ -1,0 +1,4 @@
+export const API_HEADERS = {
+  'Dropline-Api-Version': '1',
+  'Cache-Control': 'no-store',
+};

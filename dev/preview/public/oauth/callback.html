@@ -1,0 +1,3 @@
+<!doctype html>
+<title>Returning to Dropline</title>
+<!-- The preview's redirect URI. createFakeSignInBrowser reads this page's query. -->
