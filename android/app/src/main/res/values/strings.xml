@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Dropline</string>
+</resources>
