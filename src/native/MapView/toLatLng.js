@@ -1,0 +1,3 @@
+export function toLatLng({ lat, lng }) {
+  return { latitude: lat, longitude: lng };
+}
