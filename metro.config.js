@@ -1,11 +1,21 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const IGNORED_DIRECTORIES = ['build', 'screenshots', 'server', 'vendor'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+/** Matches a top-level directory of the project and everything inside it. */
+function createDirectoryPattern(name) {
+  const prefix = path.join(__dirname, name, path.sep);
+  return new RegExp(`^${prefix.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}.*`);
+}
+
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    blockList: [
+      defaultConfig.resolver.blockList,
+      ...IGNORED_DIRECTORIES.map(createDirectoryPattern),
+    ],
+  },
+});
