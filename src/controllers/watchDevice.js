@@ -1,0 +1,85 @@
+import { MS_PER_MINUTE } from '@dropline/domain';
+import { appStateChanged, deviceTimeRead } from '../store/deviceSlice';
+import {
+  selectClockOffsetMs,
+  selectIsAppActive,
+  selectSession,
+  selectToday,
+} from '../store/selectors';
+import { connectionChanged } from '../store/syncSlice';
+import { refreshNotificationPermission } from './notificationController';
+import { launch } from './sessionController';
+import { syncNow } from './syncController';
+
+const SYNC_INTERVAL_MS = 60 * 1000;
+
+/** Calls `callback` after each `getDelayMs()`. Returns the function that stops it. */
+function startRepeatingTimer(clock, getDelayMs, callback) {
+  let timer;
+  function scheduleNext() {
+    timer = clock.setTimeout(() => {
+      scheduleNext();
+      callback();
+    }, getDelayMs());
+  }
+  scheduleNext();
+  return () => clock.clearTimeout(timer);
+}
+
+/**
+ * Follows the clock, the connection and the app state, and syncs when they call
+ * for it. Returns the function that stops it.
+ */
+export function watchDevice(
+  { dispatch, getState },
+  { clock, network, appState },
+) {
+  function getDelayToNextMinuteMs() {
+    return (
+      MS_PER_MINUTE -
+      ((clock.now() + selectClockOffsetMs(getState())) % MS_PER_MINUTE)
+    );
+  }
+
+  function handleNewMinute() {
+    const previousDate = selectToday(getState());
+    dispatch(deviceTimeRead(clock.now()));
+    if (selectToday(getState()) !== previousDate) {
+      dispatch(syncNow());
+    }
+  }
+
+  function handleSyncInterval() {
+    if (selectIsAppActive(getState())) {
+      dispatch(syncNow());
+    }
+  }
+
+  /** Only a response clears the offline state, since a network can lack internet. */
+  function handleNetworkChange(isOnline) {
+    dispatch(isOnline ? syncNow() : connectionChanged({ isOffline: true }));
+  }
+
+  function handleAppStateChange(nextAppState) {
+    dispatch(deviceTimeRead(clock.now()));
+    dispatch(appStateChanged(nextAppState));
+    if (nextAppState === 'active') {
+      dispatch(refreshNotificationPermission());
+      dispatch(
+        selectSession(getState()).status === 'launch_failed'
+          ? launch()
+          : syncNow(),
+      );
+    }
+  }
+
+  dispatch(deviceTimeRead(clock.now()));
+  dispatch(refreshNotificationPermission());
+  const stopFunctions = [
+    startRepeatingTimer(clock, getDelayToNextMinuteMs, handleNewMinute),
+    startRepeatingTimer(clock, () => SYNC_INTERVAL_MS, handleSyncInterval),
+    network.subscribe(handleNetworkChange),
+    appState.subscribe(handleAppStateChange),
+  ];
+  return () => stopFunctions.forEach(stop => stop());
+}

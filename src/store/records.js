@@ -1,0 +1,80 @@
+import isEqual from 'fast-deep-equal';
+
+/**
+ * "Records" is one object per collection, each mapping an id to its record. A
+ * collection comes after those that it refers to. `days` lists the downloaded
+ * dates as `{ id: date, syncedAt }`.
+ */
+export const COLLECTION_NAMES = [
+  'notices',
+  'users',
+  'routes',
+  'locations',
+  'equipment',
+  'contacts',
+  'assignments',
+  'rejectedWrites',
+  'breaks',
+  'days',
+];
+
+export function createEmptyRecords() {
+  return Object.fromEntries(COLLECTION_NAMES.map(name => [name, {}]));
+}
+
+export function indexById(recordList) {
+  return Object.fromEntries(recordList.map(record => [record.id, record]));
+}
+
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) {
+      groups.set(key, []);
+    }
+    groups.get(key).push(item);
+  }
+  return groups;
+}
+
+export function putRecords(records, name, recordList) {
+  return { ...records, [name]: { ...records[name], ...indexById(recordList) } };
+}
+
+export function filterRecords(records, name, shouldKeep) {
+  return {
+    ...records,
+    [name]: indexById(Object.values(records[name]).filter(shouldKeep)),
+  };
+}
+
+export function removeRecord(records, name, id) {
+  return filterRecords(records, name, record => record.id !== id);
+}
+
+function reuseEqualCollection(previous, next) {
+  if (previous === next) {
+    return previous;
+  }
+  const recordList = Object.values(next).map(record =>
+    isEqual(previous[record.id], record) ? previous[record.id] : record,
+  );
+  const isUnchanged =
+    recordList.length === Object.keys(previous).length &&
+    recordList.every(record => record === previous[record.id]);
+  return isUnchanged ? previous : indexById(recordList);
+}
+
+/**
+ * Returns `next` with the objects of `previous` wherever they are equal, so that
+ * an unchanged record is neither stored nor rendered again.
+ */
+export function reuseEqualRecords(previous, next) {
+  return Object.fromEntries(
+    COLLECTION_NAMES.map(name => [
+      name,
+      reuseEqualCollection(previous[name], next[name]),
+    ]),
+  );
+}

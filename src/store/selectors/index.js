@@ -1,0 +1,6 @@
+export * from './assignmentSelectors';
+export * from './breakSelectors';
+export * from './recordSelectors';
+export * from './sessionSelectors';
+export * from './syncSelectors';
+export * from './timeSelectors';

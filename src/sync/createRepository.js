@@ -1,0 +1,198 @@
+import { v4 as generateUuid } from 'uuid';
+import {
+  createEmptyRecords,
+  putRecords,
+  removeRecord,
+  reuseEqualRecords,
+} from '../store/records';
+import { recordsChanged } from '../store/recordsSlice';
+import { selectToday } from '../store/selectors';
+import { writeRejected } from '../store/syncSlice';
+import { findChangeNotices } from './changeNotices';
+import { mergeDownload } from './mergeDownload';
+import { createQueueStorage } from './storage/queueStorage';
+import { readSnapshot, writeSnapshot } from './storage/snapshotStorage';
+import {
+  applyQueuedWrites,
+  applyWrite,
+  storeWriteConflict,
+  storeWriteResult,
+} from './writes';
+
+function isReassignment(write) {
+  return write.payload.update?.collectorId !== undefined;
+}
+
+/** Tells whether `notice` only repeats what the user did with `write`. */
+function isOwnChange(notice, write) {
+  return notice.type === 'order_changed' || isReassignment(write);
+}
+
+/**
+ * Owns the snapshot and the write queue. Each operation persists first and then
+ * updates the store, and `runExclusive` runs one operation at a time.
+ */
+export function createRepository({
+  services,
+  keys,
+  dispatch,
+  getState,
+  runExclusive,
+}) {
+  const { encryptedCache, keyValueStorage } = services;
+  const queueStorage = createQueueStorage(keyValueStorage, keys.queueKey);
+  const getSnapshot = () => getState().records.snapshot;
+  const getWrites = () => getState().records.writes;
+  const getWritesWithout = write =>
+    getWrites().filter(({ id }) => id !== write.id);
+
+  function publishRecords({ snapshot = getSnapshot(), writes = getWrites() }) {
+    const { records, session } = getState();
+    const view = reuseEqualRecords(
+      records.view,
+      applyQueuedWrites(snapshot, writes, session),
+    );
+    dispatch(recordsChanged({ snapshot, writes, view }));
+  }
+
+  function saveSnapshot(nextSnapshot) {
+    const snapshot = reuseEqualRecords(getSnapshot(), nextSnapshot);
+    writeSnapshot(encryptedCache, getSnapshot(), snapshot);
+    publishRecords({ snapshot });
+  }
+
+  function findNotices(nextSnapshot) {
+    return findChangeNotices(getSnapshot(), nextSnapshot, {
+      userId: getState().session.user.id,
+      today: selectToday(getState()),
+      writes: getWrites(),
+    });
+  }
+
+  /** A write's response can be the first to show a change by the back office. */
+  function saveWriteResponse(nextSnapshot, write) {
+    const notices = findNotices(nextSnapshot).filter(
+      notice => !isOwnChange(notice, write),
+    );
+    saveSnapshot(putRecords(nextSnapshot, 'notices', notices));
+  }
+
+  async function deleteWrite(write) {
+    await queueStorage.removeWrite(write);
+    publishRecords({ writes: getWritesWithout(write) });
+  }
+
+  async function replaceWrite(write) {
+    await queueStorage.putWrite(write);
+    publishRecords({
+      writes: getWrites().map(other => (other.id === write.id ? write : other)),
+    });
+  }
+
+  async function load() {
+    const writes = await queueStorage.readWrites();
+    publishRecords({
+      snapshot: readSnapshot(encryptedCache, keys.cacheKey),
+      writes,
+    });
+  }
+
+  /**
+   * Checks a write against the rules and queues it. `createDraft(state)` runs
+   * after every earlier write is stored. It returns `{ type, payload, subject,
+   * updatedAt }`, `{ errorCode }` to refuse, or `null` when nothing changes.
+   */
+  async function addWrite(createDraft) {
+    const draft = createDraft(getState());
+    if (!draft || draft.errorCode) {
+      return draft ?? {};
+    }
+    const { records, session } = getState();
+    const write = {
+      id: generateUuid(),
+      index: (records.writes[records.writes.length - 1]?.index ?? 0) + 1,
+      userId: session.user.id,
+      subject: null,
+      serverErrorCount: 0,
+      rejectionCode: null,
+      ...draft,
+    };
+    const { errorCode, records: view } = applyWrite(
+      records.view,
+      write,
+      session,
+    );
+    if (errorCode) {
+      return { errorCode };
+    }
+    await queueStorage.putWrite(write);
+    dispatch(recordsChanged({ writes: [...records.writes, write], view }));
+    return {};
+  }
+
+  function acknowledgeWrite(write, result) {
+    saveWriteResponse(storeWriteResult(getSnapshot(), write, result), write);
+    return deleteWrite(write);
+  }
+
+  async function rejectWrite(write, { code, record }) {
+    if (record) {
+      saveWriteResponse(
+        storeWriteConflict(getSnapshot(), write, record),
+        write,
+      );
+    }
+    const rejectedWrite = { ...write, rejectionCode: code };
+    await replaceWrite(rejectedWrite);
+    dispatch(writeRejected(rejectedWrite));
+  }
+
+  function countServerError(write) {
+    return replaceWrite({
+      ...write,
+      serverErrorCount: write.serverErrorCount + 1,
+    });
+  }
+
+  function storeDownload(download, { date, syncedAt }) {
+    const today = selectToday(getState());
+    const nextSnapshot = mergeDownload(getSnapshot(), download, {
+      date,
+      today,
+      syncedAt,
+    });
+    saveSnapshot(
+      putRecords(nextSnapshot, 'notices', findNotices(nextSnapshot)),
+    );
+  }
+
+  function removeNotices(noticeIds) {
+    saveSnapshot(
+      noticeIds.reduce(
+        (records, id) => removeRecord(records, 'notices', id),
+        getSnapshot(),
+      ),
+    );
+  }
+
+  function clearSnapshot() {
+    saveSnapshot(createEmptyRecords());
+  }
+
+  const toExclusive =
+    operation =>
+    (...args) =>
+      runExclusive(() => operation(...args));
+
+  return {
+    load: toExclusive(load),
+    addWrite: toExclusive(addWrite),
+    acknowledgeWrite: toExclusive(acknowledgeWrite),
+    rejectWrite: toExclusive(rejectWrite),
+    countServerError: toExclusive(countServerError),
+    deleteWrite: toExclusive(deleteWrite),
+    storeDownload: toExclusive(storeDownload),
+    removeNotices: toExclusive(removeNotices),
+    clearSnapshot: toExclusive(clearSnapshot),
+  };
+}

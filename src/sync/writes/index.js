@@ -1,0 +1,71 @@
+import { toWorkDate } from '../../utils/time';
+import { createAccessLog } from './accessLogWrites';
+import { reorderAssignments, updateAssignment } from './assignmentWrites';
+import { startBreak, updateBreak } from './breakWrites';
+import { createContact, deleteContact, updateContact } from './contactWrites';
+
+/**
+ * The keys and the payloads are part of the stored format. Each type defines:
+ * - `applyRule(records, payload, context)`: predicts the server's answer with the
+ *   domain rule, as `{ record }` or `{ errorCode }`.
+ * - `createRequest(payload, updatedAt)`: the HTTP request.
+ * - `storeResult(records, result, payload)`: stores a predicted or real answer.
+ * - `storeConflict(records, record)`: stores a 409's `record`; it defaults to
+ *   `storeResult`.
+ */
+const WRITE_TYPES = {
+  updateAssignment,
+  reorderAssignments,
+  createContact,
+  updateContact,
+  deleteContact,
+  startBreak,
+  updateBreak,
+  createAccessLog,
+};
+
+export function createWriteRequest({ id, type, payload, updatedAt }) {
+  return {
+    ...WRITE_TYPES[type].createRequest(payload, updatedAt),
+    headers: { 'Idempotency-Key': id },
+  };
+}
+
+export function storeWriteResult(records, { type, payload }, result) {
+  return WRITE_TYPES[type].storeResult(records, result, payload);
+}
+
+export function storeWriteConflict(records, { type }, record) {
+  const { storeConflict, storeResult } = WRITE_TYPES[type];
+  return (storeConflict ?? storeResult)(records, record);
+}
+
+/** Returns `{ records }` with the write applied, or the rule's `{ errorCode }`. */
+export function applyWrite(records, write, session) {
+  const { errorCode, record } = WRITE_TYPES[write.type].applyRule(
+    records,
+    write.payload,
+    {
+      actor: session.user,
+      updatedAt: write.updatedAt,
+      toWorkDate: timestamp => toWorkDate(timestamp, session),
+    },
+  );
+  return errorCode
+    ? { errorCode }
+    : { records: storeWriteResult(records, write, record) };
+}
+
+/**
+ * Applies the queued writes on top of the snapshot. A write that the snapshot
+ * already contains or contradicts has no effect; the server decides its result.
+ */
+export function applyQueuedWrites(snapshot, writes, session) {
+  return writes
+    .filter(write => write.rejectionCode === null)
+    .reduce(
+      (records, write) =>
+        applyWrite(records, write, session).records ?? records,
+      snapshot,
+    );
+}
