@@ -11,6 +11,7 @@ const VARIANT_COLORS = {
   danger: { background: 'danger', content: 'onPrimary' },
   dangerTonal: { background: 'dangerTint', content: 'danger' },
   inverse: { background: 'onHeader', content: 'brand' },
+  onBrand: { background: 'headerControl', content: 'onHeader' },
   text: { content: 'primary' },
 };
 

@@ -1,6 +1,7 @@
 export { Amount, useAmountVisibility } from './Amount';
 export { Avatar } from './Avatar';
 export { Banner } from './Banner';
+export { BrandScreen } from './BrandScreen';
 export { Button } from './Button';
 export { ButtonRow } from './ButtonRow';
 export { Card } from './Card';

@@ -1,7 +1,6 @@
 import { addDays, getWeekday } from '@dropline/domain';
-import moment from 'moment';
 import { WEEKDAY_LABELS } from './labels';
-import { toLocalDateTime } from './time';
+import { moment, toLocalDateTime } from './time';
 
 /** Returns "Tue, Jan 12" for a `YYYY-MM-DD` date. */
 export function formatDate(date) {

@@ -1,0 +1,17 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StopsScreen } from '../screens/Stops/StopsScreen';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+function renderTabBar(props) {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+      <Tab.Screen name="Stops" component={StopsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,99 @@
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button, ChipGroup, ChoiceChip, Sheet } from '../../components';
+import {
+  selectActiveFilterCount,
+  selectFilteredAssignments,
+  selectFilterGroups,
+  selectFilterRoutes,
+} from '../../store/selectors';
+import { filtersCleared, filterToggled } from '../../store/stopFiltersSlice';
+import { spacing } from '../../theme';
+import { formatCount } from '../../utils/formatNumber';
+import {
+  ACCOUNT_TYPE_LABELS,
+  FREQUENCY_LABELS,
+  STATUS_LABELS,
+} from '../../utils/labels';
+
+export function FilterSheet({ isVisible, onClose }) {
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title="Filter stops"
+      accessory={<ClearButton />}
+      footer={<ShowStopsButton onPress={onClose} />}
+    >
+      <View style={styles.groups}>
+        <FilterGroup
+          title="Account type"
+          group="accountType"
+          options={Object.entries(ACCOUNT_TYPE_LABELS)}
+        />
+        <FilterGroup
+          title="Status"
+          group="status"
+          options={Object.entries(STATUS_LABELS)}
+        />
+        <FilterGroup
+          title="Frequency"
+          group="frequency"
+          options={Object.entries(FREQUENCY_LABELS)}
+        />
+        <RouteFilterGroup />
+      </View>
+    </Sheet>
+  );
+}
+
+/** `options` holds `[value, label]` pairs. */
+function FilterGroup({ title, group, options }) {
+  const dispatch = useDispatch();
+  const selectedValues = useSelector(state => selectFilterGroups(state)[group]);
+  return (
+    <ChipGroup label={title}>
+      {options.map(([value, label]) => (
+        <ChoiceChip
+          key={value}
+          label={label}
+          isSelected={selectedValues.includes(value)}
+          onPress={() => dispatch(filterToggled({ group, value }))}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
+
+function RouteFilterGroup() {
+  const routes = useSelector(selectFilterRoutes);
+  if (routes.length === 0) {
+    return null;
+  }
+  const options = routes.map(({ id, name }) => [id, name]);
+  return <FilterGroup title="Route" group="routeId" options={options} />;
+}
+
+function ClearButton() {
+  const dispatch = useDispatch();
+  const hasFilters = useSelector(state => selectActiveFilterCount(state) > 0);
+  return (
+    <Button
+      label="Clear"
+      variant="text"
+      isDisabled={!hasFilters}
+      onPress={() => dispatch(filtersCleared())}
+    />
+  );
+}
+
+function ShowStopsButton({ onPress }) {
+  const count = useSelector(state => selectFilteredAssignments(state).length);
+  return (
+    <Button label={`Show ${formatCount(count, 'stop')}`} onPress={onPress} />
+  );
+}
+
+const styles = StyleSheet.create({
+  groups: { gap: spacing.sm },
+});

@@ -1,0 +1,50 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { EmptyState, ScreenScrollView } from '../../components';
+import { openDate } from '../../controllers/syncController';
+import { selectSelectedDate, selectToday } from '../../store/selectors';
+import { useManualSync } from './useManualSync';
+
+const CONTENT_BY_LOAD_STATE = {
+  ready: {
+    icon: 'calendar-check-outline',
+    title: 'No stops assigned for this date.',
+    message: 'Pull down to check again.',
+  },
+  not_downloaded: {
+    icon: 'cloud-off-outline',
+    tone: 'warning',
+    title: 'This date isn’t downloaded',
+    message: 'Its stops will load when you have a connection.',
+  },
+  failed: {
+    icon: 'cloud-alert-outline',
+    tone: 'danger',
+    title: 'Couldn’t load your stops',
+    message: 'The server had a problem. Try again in a moment.',
+  },
+};
+
+export function StopsEmptyState({ loadState }) {
+  const dispatch = useDispatch();
+  const { isSyncing, startSync, refreshControl } = useManualSync();
+  const today = useSelector(selectToday);
+  const isToday = useSelector(selectSelectedDate) === today;
+
+  function getAction() {
+    if (!isToday && loadState !== 'failed') {
+      return {
+        label: 'Back to today',
+        onPress: () => dispatch(openDate(today)),
+      };
+    }
+    return loadState === 'ready'
+      ? undefined
+      : { label: 'Retry', isLoading: isSyncing, onPress: startSync };
+  }
+
+  return (
+    <ScreenScrollView testID="stop-list" refreshControl={refreshControl}>
+      <EmptyState {...CONTENT_BY_LOAD_STATE[loadState]} action={getAction()} />
+    </ScreenScrollView>
+  );
+}
