@@ -4,6 +4,7 @@ import { recordsSlice } from './recordsSlice';
 import { selectionSlice } from './selectionSlice';
 import { sessionSlice, signedOut } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
+import { stopFiltersSlice } from './stopFiltersSlice';
 import { syncSlice } from './syncSlice';
 
 const combinedReducer = combineSlices(
@@ -12,6 +13,7 @@ const combinedReducer = combineSlices(
   selectionSlice,
   sessionSlice,
   settingsSlice,
+  stopFiltersSlice,
   syncSlice,
 );
 

@@ -2,5 +2,6 @@ export * from './assignmentSelectors';
 export * from './breakSelectors';
 export * from './recordSelectors';
 export * from './sessionSelectors';
+export * from './stopListSelectors';
 export * from './syncSelectors';
 export * from './timeSelectors';
