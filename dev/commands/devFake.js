@@ -8,7 +8,7 @@ import { createFakeServer } from '../fakeServer/createFakeServer.js';
 import { signInToFakeServer } from '../signIn/signInToFakeServer.js';
 import { getAvailablePort, getLocalUrl } from '../stack/ports.js';
 import { serveFakeServer } from '../stack/serveFakeServer.js';
-import { startPreview } from '../stack/startPreview.js';
+import { startPreview } from '../stack/previewServers.js';
 import { printAddresses, runCommand } from './runCommand.js';
 
 async function createDemoServer() {

@@ -8,13 +8,21 @@ const STOP_DURATION_MS = 18 * MS_PER_MINUTE;
 
 // Today's finished stops by collector. The test login `collector` starts afresh.
 const FINISHED_TODAY_COUNTS = { marcus: 7, priya: 8, tom: 3 };
+const MAX_FINISHED_TODAY_COUNT = Math.max(
+  ...Object.values(FINISHED_TODAY_COUNTS),
+);
 
 function getStartMs({ date, sequence }) {
   const shiftStart = moment.tz(
     `${date}T${SHIFT_START_TIME}`,
     DEMO_ORGANIZATION.timeZone,
   );
-  return shiftStart.valueOf() + (sequence - 1) * STOP_INTERVAL_MS;
+  // Early in the day, the shift starts sooner, so that no work is in the future.
+  const latestStartMs =
+    Date.now() - MAX_FINISHED_TODAY_COUNT * STOP_INTERVAL_MS;
+  return (
+    Math.min(shiftStart, latestStartMs) + (sequence - 1) * STOP_INTERVAL_MS
+  );
 }
 
 function createOutcome(assignment) {

@@ -4,6 +4,8 @@ const ERRORS = {
   ...DOMAIN_ERRORS,
   invalid_request: { status: 400, message: 'The request is invalid.' },
   unauthorized: { status: 401, message: 'The credential is not valid.' },
+  invalid_sign_in_code: { status: 401, message: 'code is not valid.' },
+  invalid_refresh_token: { status: 401, message: 'refreshToken is not valid.' },
   account_not_authorized: {
     status: 403,
     message: 'The account is not authorized.',
@@ -12,7 +14,7 @@ const ERRORS = {
 };
 
 export class ApiError extends Error {
-  constructor(code, { record, path = ERRORS[code].path } = {}) {
+  constructor(code, { record = null, path = ERRORS[code].path } = {}) {
     const { status, message } = ERRORS[code];
     super(message);
     this.status = status;

@@ -46,7 +46,7 @@ export function createSessions({ database, organization, clock }) {
       const grant = signInCodes.get(code);
       signInCodes.delete(code);
       if (!grant || grant.codeVerifier !== codeVerifier) {
-        throw new ApiError('unauthorized');
+        throw new ApiError('invalid_sign_in_code');
       }
       return issueTokens({ userId: grant.userId, generation: 0 });
     },
@@ -58,7 +58,7 @@ export function createSessions({ database, organization, clock }) {
         revokeSession(token);
       }
       if (!token || token.session.isRevoked) {
-        throw new ApiError('unauthorized');
+        throw new ApiError('invalid_refresh_token');
       }
       token.session.generation = token.generation;
       return issueTokens(token.session);

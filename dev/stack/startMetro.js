@@ -1,8 +1,6 @@
 import { spawn } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
+import { PROJECT_DIRECTORY } from '../preview/viteConfig.js';
 import { LOOPBACK_ADDRESS } from './ports.js';
-
-const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
 /** Starts Metro as a child process that ends with this process. */
 export function startMetro(port) {

@@ -3,7 +3,9 @@ import { fileURLToPath } from 'node:url';
 import { transformWithOxc } from 'vite';
 
 const PREVIEW_DIRECTORY = fileURLToPath(new URL('.', import.meta.url));
-const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+export const PROJECT_DIRECTORY = fileURLToPath(
+  new URL('../..', import.meta.url),
+);
 
 // `.web.js` selects the libraries' own web builds. The project has no such file.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.json'];
@@ -41,40 +43,22 @@ const reactNativePlugin = {
   },
 };
 
-/** Vite's configuration for a preview on `port` that proxies `/api` to `apiUrl`. */
-export function createViteConfig({ port, apiUrl }) {
-  return {
-    configFile: false,
-    root: PREVIEW_DIRECTORY,
-    // Concurrent previews would overwrite each other's optimized dependencies.
-    cacheDir: `${PROJECT_DIRECTORY}node_modules/.vite/preview-${port}`,
-    logLevel: 'warn',
-    clearScreen: false,
-    plugins: [reactNativePlugin],
-    define: { global: 'globalThis', __DEV__: 'true' },
-    resolve: {
-      alias: { 'react-native': 'react-native-web' },
-      extensions: EXTENSIONS,
+export const BASE_CONFIG = {
+  configFile: false,
+  root: PREVIEW_DIRECTORY,
+  logLevel: 'warn',
+  clearScreen: false,
+  plugins: [reactNativePlugin],
+  define: { global: 'globalThis', __DEV__: 'true' },
+  resolve: {
+    alias: { 'react-native': 'react-native-web' },
+    extensions: EXTENSIONS,
+  },
+  optimizeDeps: {
+    rolldownOptions: {
+      plugins: [reactNativePlugin],
+      resolve: { extensions: EXTENSIONS },
+      moduleTypes: { '.js': 'jsx' },
     },
-    optimizeDeps: {
-      rolldownOptions: {
-        plugins: [reactNativePlugin],
-        resolve: { extensions: EXTENSIONS },
-        moduleTypes: { '.js': 'jsx' },
-      },
-    },
-    server: {
-      host: '127.0.0.1',
-      port,
-      strictPort: true,
-      fs: { allow: [PROJECT_DIRECTORY] },
-      proxy: {
-        '/api/': {
-          target: apiUrl,
-          changeOrigin: true,
-          rewrite: path => path.slice('/api'.length),
-        },
-      },
-    },
-  };
-}
+  },
+};
