@@ -1,4 +1,4 @@
-const DOUBLE_TAP_INTERVAL_MS = 450;
+export const DOUBLE_TAP_WINDOW_MS = 450;
 const DOUBLE_TAP_RADIUS = 24;
 
 // Shared by all controls: the second tap can land on a different control that
@@ -26,6 +26,6 @@ export function isSecondTap(event) {
   );
   return (
     distance <= DOUBLE_TAP_RADIUS &&
-    tap.timeMs - previousTap.timeMs <= DOUBLE_TAP_INTERVAL_MS
+    tap.timeMs - previousTap.timeMs <= DOUBLE_TAP_WINDOW_MS
   );
 }

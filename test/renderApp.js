@@ -1,0 +1,88 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from '../src/App';
+import { createFakeServices } from './fakes/createFakeServices';
+import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
+import { advanceTime, createTestServer, flushPromises } from './testDevice';
+
+// Jest has no native view to report these, and nothing renders without them.
+export const WINDOW_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+export function createAppServices(server, userId) {
+  return {
+    ...createFakeServices(server, userId),
+    DateTimePicker: FakeDateTimePicker,
+  };
+}
+
+/** Runs `action`, then lets storage, sync and rendering finish. No time passes. */
+export async function settle(action) {
+  await act(async () => {
+    action?.();
+    await flushPromises();
+  });
+  // Effects of that render can start more asynchronous work.
+  await act(flushPromises);
+}
+
+export function passTime(durationMs) {
+  return act(() => advanceTime(durationMs));
+}
+
+/** Presses the control with that accessible name, and settles. */
+export function press(name, role = 'button') {
+  const control = screen.getByRole(role, { name });
+  return settle(() => fireEvent.press(control));
+}
+
+export function enterText(label, text) {
+  const field = screen.getByLabelText(label);
+  return settle(() => fireEvent.changeText(field, text));
+}
+
+/**
+ * Renders the whole app on fakes and, unless `isSignedIn` is false, signs in as
+ * `userId`. Pass `records`, or a `server` or `services` prepared beforehand.
+ */
+export async function renderApp({
+  records,
+  userId = 'dana',
+  server = createTestServer(records),
+  services = createAppServices(server, userId),
+  isSignedIn = true,
+} = {}) {
+  async function launch() {
+    render(
+      <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
+        <App services={services} />
+      </SafeAreaProvider>,
+    );
+    await settle();
+  }
+
+  function setOnline(isOnline) {
+    services.connection.isOffline = !isOnline;
+    return settle(() => services.network.emit(isOnline));
+  }
+
+  await launch();
+  if (isSignedIn) {
+    await press('Sign in with your organization');
+  }
+  return {
+    server,
+    services,
+    goOffline: () => setOnline(false),
+    goOnline: () => setOnline(true),
+    /** Returning to the foreground uploads and downloads. */
+    sync: () => settle(() => services.appState.emit('active')),
+    setAppState: appState => settle(() => services.appState.emit(appState)),
+    restart() {
+      screen.unmount();
+      return launch();
+    },
+  };
+}
