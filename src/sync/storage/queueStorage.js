@@ -36,20 +36,18 @@ function createUnreadableWrite(storageKey) {
 /** Stores each write as one encrypted entry, so every change is atomic. */
 export function createQueueStorage(keyValueStorage, queueKey) {
   const createCipher = () =>
-    managedNonce(xchacha20poly1305)(new TextEncoder().encode(queueKey));
+    managedNonce(xchacha20poly1305)(Buffer.from(queueKey));
 
   function encryptWrite(write) {
     const json = JSON.stringify({ formatVersion: FORMAT_VERSION, write });
-    return Buffer.from(
-      createCipher().encrypt(new TextEncoder().encode(json)),
-    ).toString('base64');
+    return Buffer.from(createCipher().encrypt(Buffer.from(json))).toString(
+      'base64',
+    );
   }
 
   function decryptWrite(storageKey, value) {
     try {
-      const plaintext = createCipher().decrypt(
-        Uint8Array.from(Buffer.from(value, 'base64')),
-      );
+      const plaintext = createCipher().decrypt(Buffer.from(value, 'base64'));
       return JSON.parse(Buffer.from(plaintext).toString('utf8')).write;
     } catch {
       return createUnreadableWrite(storageKey);
