@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 
@@ -21,6 +22,7 @@ export function RootNavigator() {
         }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
