@@ -1,6 +1,6 @@
-import { transformAsync } from '@babel/core';
 import { fileURLToPath } from 'node:url';
 import { transformWithOxc } from 'vite';
+import { compileWorklets } from './compileWorklets.js';
 
 const PREVIEW_DIRECTORY = fileURLToPath(new URL('.', import.meta.url));
 export const PROJECT_DIRECTORY = fileURLToPath(
@@ -12,16 +12,6 @@ const EXTENSIONS = ['.web.js', '.mjs', '.js', '.json'];
 const REACT_NATIVE_PACKAGE_PATTERN = /node_modules\/@?react-native-(?!web\/)/;
 const WORKLET_PATTERN =
   /['"]worklet['"]|from ['"]react-native-(reanimated|gesture-handler)['"]/;
-
-async function compileWorklets(code, filename) {
-  return transformAsync(code, {
-    filename,
-    cwd: PROJECT_DIRECTORY,
-    babelrc: false,
-    configFile: false,
-    plugins: [['react-native-worklets/plugin', { disableSourceMaps: true }]],
-  });
-}
 
 /** Does the part of Metro's work that Vite lacks: JSX in `.js` files, and worklets. */
 const reactNativePlugin = {
@@ -37,7 +27,7 @@ const reactNativePlugin = {
     }
     const result = await transformWithOxc(source, filename, { lang: 'jsx' });
     const { code, map } = WORKLET_PATTERN.test(source)
-      ? await compileWorklets(result.code, filename)
+      ? { code: await compileWorklets(result.code, filename), map: null }
       : result;
     return { code, map };
   },
