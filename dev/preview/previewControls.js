@@ -1,6 +1,6 @@
 const STORAGE_KEY = 'previewControls';
 
-export const DEFAULT_POSITION = { lat: 39.8137, lng: -89.6437 };
+export const DEFAULT_POSITION = { lat: 39.8112, lng: -89.6337 };
 
 const DEFAULT_STATE = {
   isOffline: false,
