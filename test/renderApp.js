@@ -3,6 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../src/App';
 import { createFakeServices } from './fakes/createFakeServices';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
+import { FakeMapView } from './fakes/FakeMapView';
 import { advanceTime, createTestServer, flushPromises } from './testDevice';
 
 // Jest has no native view to report these, and nothing renders without them.
@@ -15,6 +16,7 @@ export function createAppServices(server, userId) {
   return {
     ...createFakeServices(server, userId),
     DateTimePicker: FakeDateTimePicker,
+    MapView: FakeMapView,
   };
 }
 

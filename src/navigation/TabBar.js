@@ -14,8 +14,9 @@ const TAB_ICONS = {
   Break: 'silverware-fork-knife',
 };
 
-export function TabBar({ state, navigation, insets }) {
+export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
+  const { tabBarStyle } = descriptors[state.routes[state.index].key].options;
 
   function selectTab(route) {
     navigation.emit({ type: 'tabPress', target: route.key });
@@ -23,7 +24,10 @@ export function TabBar({ state, navigation, insets }) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: insets.bottom }, tabBarStyle]}
+    >
       {state.routes.map((route, index) => (
         <Tab
           key={route.key}

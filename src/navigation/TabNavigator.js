@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { RouteMapScreen } from '../screens/RouteMap/RouteMapScreen';
 import { StopsScreen } from '../screens/Stops/StopsScreen';
 import { TabBar } from './TabBar';
 
@@ -12,6 +13,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tab.Screen name="Stops" component={StopsScreen} />
+      <Tab.Screen name="Map" component={RouteMapScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,5 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { deviceSlice } from './deviceSlice';
+import { optimizationSlice } from './optimizationSlice';
+import { positionSlice } from './positionSlice';
 import { recordsSlice } from './recordsSlice';
 import { selectionSlice } from './selectionSlice';
 import { sessionSlice, signedOut } from './sessionSlice';
@@ -9,6 +11,8 @@ import { syncSlice } from './syncSlice';
 
 const combinedReducer = combineSlices(
   deviceSlice,
+  optimizationSlice,
+  positionSlice,
   recordsSlice,
   selectionSlice,
   sessionSlice,

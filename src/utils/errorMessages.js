@@ -1,3 +1,8 @@
+import {
+  MAX_OPTIMIZE_STOP_COUNT,
+  MIN_OPTIMIZE_STOP_COUNT,
+} from '@dropline/domain';
+
 const FALLBACK_MESSAGE = 'Something went wrong. Try again.';
 
 const ERROR_MESSAGES = {
@@ -19,6 +24,8 @@ const ERROR_MESSAGES = {
   not_in_progress: 'This stop isn’t in progress.',
   not_pending: 'This stop is no longer pending.',
   offline: 'No connection. Check your signal and try again.',
+  optimize_failed: "Couldn't optimize – try again.",
+  preview_outdated: 'The pending stops changed. Optimize again.',
   server_error: 'The server had a problem. Try again in a moment.',
   skip_reason_invalid: 'Choose a reason for skipping.',
   stale_write: 'Someone else changed it after you did.',
@@ -26,6 +33,8 @@ const ERROR_MESSAGES = {
     'Couldn’t save on this phone. Free up some storage and try again.',
   supervisor_required: 'Only a supervisor can do that.',
   sync_required: 'Sync with the server before revealing this code.',
+  too_few_stops: `Optimize needs at least ${MIN_OPTIMIZE_STOP_COUNT} pending stops.`,
+  too_many_stops: `Optimize takes up to ${MAX_OPTIMIZE_STOP_COUNT} pending stops.`,
   unknown_collector: 'That collector’s account is no longer active.',
   unknown_line: 'The cash load has changed. Check it again.',
   unreadable_write:

@@ -1,6 +1,7 @@
 export * from './assignmentSelectors';
 export * from './breakSelectors';
 export * from './recordSelectors';
+export * from './routeMapSelectors';
 export * from './sessionSelectors';
 export * from './stopListSelectors';
 export * from './syncSelectors';

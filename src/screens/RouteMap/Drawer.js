@@ -1,0 +1,136 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Text, Touchable } from '../../components';
+import {
+  ANIMATION_DURATION_MS,
+  COMPACT_MAX_FONT_SCALE,
+  makeStyles,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../../theme';
+import { useAndroidBack } from './useAndroidBack';
+
+const TIMING = { duration: ANIMATION_DURATION_MS };
+const PAN_ACTIVATION_OFFSET = 8;
+/** A released drawer settles where its speed would carry it in this time. */
+const PROJECTION_SECONDS = 0.2;
+
+function useDrawerMotion(drawer) {
+  const { collapsedHeight, expandedHeight, isExpanded, setIsExpanded } = drawer;
+  const restingHeight = isExpanded ? expandedHeight : collapsedHeight;
+  const height = useSharedValue(restingHeight);
+
+  useEffect(() => {
+    height.set(withTiming(restingHeight, TIMING));
+  }, [height, restingHeight]);
+
+  const panGesture = Gesture.Pan()
+    .withTestId('drawer-pan')
+    .activeOffsetY([-PAN_ACTIVATION_OFFSET, PAN_ACTIVATION_OFFSET])
+    .onUpdate(({ translationY }) => {
+      height.set(
+        clamp(restingHeight - translationY, collapsedHeight, expandedHeight),
+      );
+    })
+    .onEnd(({ translationY, velocityY }) => {
+      const projectedHeight =
+        restingHeight - translationY - velocityY * PROJECTION_SECONDS;
+      const shouldExpand =
+        projectedHeight > (collapsedHeight + expandedHeight) / 2;
+      height.set(
+        withTiming(shouldExpand ? expandedHeight : collapsedHeight, TIMING),
+      );
+      scheduleOnRN(setIsExpanded, shouldExpand);
+    });
+  const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
+  return { panGesture, heightStyle };
+}
+
+/**
+ * The panel over the bottom of the map, which stays usable. A tap or a swipe on
+ * its header expands and collapses it. `drawer` comes from `useDrawer`.
+ */
+export function Drawer({ drawer, title, subtitle, accessory, children }) {
+  const styles = useStyles();
+  const { isExpanded, setIsExpanded } = drawer;
+  const { panGesture, heightStyle } = useDrawerMotion(drawer);
+  useAndroidBack(isExpanded, () => setIsExpanded(false));
+
+  return (
+    <Animated.View style={[styles.drawer, heightStyle]}>
+      <GestureDetector gesture={panGesture}>
+        <View collapsable={false} style={styles.header}>
+          <Touchable
+            label={isExpanded ? 'Collapse list' : 'Expand list'}
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={styles.toggle}
+          >
+            <View style={styles.handle} />
+          </Touchable>
+          <View style={styles.titles}>
+            <Text
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text
+                variant="secondary"
+                aria-live="polite"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {accessory}
+        </View>
+      </GestureDetector>
+      {children}
+    </Animated.View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  drawer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  header: {
+    minHeight: sizes.touchTarget,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  toggle: { position: 'absolute', inset: 0, alignItems: 'center' },
+  handle: {
+    width: 40,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderStrong,
+  },
+  titles: { flex: 1, pointerEvents: 'none' },
+}));

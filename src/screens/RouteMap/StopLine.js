@@ -1,0 +1,33 @@
+import { ListRow, SequenceBadge, Text } from '../../components';
+import { makeStyles, spacing } from '../../theme';
+
+/** A stop in the drawer. The remaining props go to `ListRow`. */
+export function StopLine({
+  assignment,
+  name,
+  detail,
+  isClosed,
+  style,
+  ...props
+}) {
+  const styles = useStyles();
+  const { sequence, status } = assignment;
+  return (
+    <ListRow
+      leading={<SequenceBadge sequence={sequence} status={status} />}
+      style={[styles.row, style]}
+      {...props}
+    >
+      <Text variant="bodyStrong" numberOfLines={2}>
+        {name}
+      </Text>
+      <Text variant="secondary" color={isClosed ? 'danger' : undefined}>
+        {detail}
+      </Text>
+    </ListRow>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: { marginHorizontal: spacing.lg, backgroundColor: colors.card },
+}));
