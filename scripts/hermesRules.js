@@ -44,6 +44,9 @@ const MISSING_STATIC_MEMBERS = {
   Response: ['json'],
   URL: ['canParse', 'parse'],
   signal: ['reason'],
+  global: MISSING_GLOBALS,
+  globalThis: MISSING_GLOBALS,
+  window: MISSING_GLOBALS,
 };
 
 // formatToParts exists on Android, but is absent or faulty on iOS.
