@@ -1,8 +1,10 @@
+import { addDays } from '@dropline/domain';
 import { v4 as generateUuid } from 'uuid';
 import {
   selectBreak,
   selectClientTimestamp,
   selectOpenBreak,
+  selectToday,
   selectUser,
 } from '../store/selectors';
 import { requestNotificationPermission } from './notificationController';
@@ -58,4 +60,12 @@ export function editBreak(breakId, update) {
       selectBreak(state, breakId),
     ),
   }));
+}
+
+/** Includes yesterday, because most breaks are auto-closed after their shift. */
+export function downloadRecentBreaks() {
+  return (dispatch, getState, { syncSession }) => {
+    const today = selectToday(getState());
+    syncSession.requestSync([today, addDays(today, -1)]);
+  };
 }

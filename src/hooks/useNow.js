@@ -6,9 +6,10 @@ import { useServices } from './useServices';
 
 /**
  * Returns the server-corrected time in epoch milliseconds. The caller renders
- * again at each multiple of `intervalMs` and on returning to the foreground.
+ * again at each multiple of `intervalMs` after the epoch time `originMs`, and on
+ * returning to the foreground.
  */
-export function useNow(intervalMs = MS_PER_MINUTE) {
+export function useNow(intervalMs = MS_PER_MINUTE, originMs = 0) {
   const { clock } = useServices();
   const offsetMs = useSelector(selectClockOffsetMs);
   const isAppActive = useSelector(selectIsAppActive);
@@ -17,7 +18,8 @@ export function useNow(intervalMs = MS_PER_MINUTE) {
   useEffect(() => {
     let timer;
     function scheduleTick() {
-      const delayMs = intervalMs - ((clock.now() + offsetMs) % intervalMs);
+      const elapsedMs = Math.max(0, clock.now() + offsetMs - originMs);
+      const delayMs = intervalMs - (elapsedMs % intervalMs);
       timer = clock.setTimeout(() => {
         scheduleTick();
         countTick();
@@ -25,7 +27,7 @@ export function useNow(intervalMs = MS_PER_MINUTE) {
     }
     scheduleTick();
     return () => clock.clearTimeout(timer);
-  }, [clock, intervalMs, offsetMs, isAppActive]);
+  }, [clock, intervalMs, originMs, offsetMs, isAppActive]);
 
   return clock.now() + offsetMs;
 }

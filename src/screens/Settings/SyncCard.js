@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { Button, Card, ListRow, Tag } from '../../components';
-import { syncNow } from '../../controllers/syncController';
+import { useManualSync } from '../../hooks/useManualSync';
 import {
   selectQueuedWrites,
   selectSync,
@@ -80,15 +79,7 @@ function QueuedWriteRow({ writes }) {
 
 /** An automatic sync leaves the button enabled, so that it can always be pressed. */
 function SyncNowButton() {
-  const dispatch = useDispatch();
-  const [isSyncing, setIsSyncing] = useState(false);
-
-  async function sync() {
-    setIsSyncing(true);
-    await dispatch(syncNow());
-    setIsSyncing(false);
-  }
-
+  const { isSyncing, startSync } = useManualSync();
   return (
     <Button
       label={isSyncing ? 'Syncing…' : 'Sync now'}
@@ -96,7 +87,7 @@ function SyncNowButton() {
       icon="sync"
       isCompact
       isLoading={isSyncing}
-      onPress={sync}
+      onPress={startSync}
     />
   );
 }

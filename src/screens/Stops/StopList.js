@@ -2,11 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from '../../components';
+import { useManualSync } from '../../hooks/useManualSync';
 import { selectFilteredAssignments } from '../../store/selectors';
 import { searchAndFiltersCleared } from '../../store/stopFiltersSlice';
 import { spacing } from '../../theme';
 import { StopRow } from './StopRow';
-import { useManualSync } from './useManualSync';
 import { useScrollToCurrentStop } from './useScrollToCurrentStop';
 
 const NO_POSITION_MAINTENANCE = { disabled: true };

@@ -1,8 +1,8 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState, ScreenScrollView } from '../../components';
 import { openDate } from '../../controllers/syncController';
+import { useManualSync } from '../../hooks/useManualSync';
 import { selectSelectedDate, selectToday } from '../../store/selectors';
-import { useManualSync } from './useManualSync';
 
 const CONTENT_BY_LOAD_STATE = {
   ready: {

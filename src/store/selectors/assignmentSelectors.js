@@ -4,7 +4,11 @@ import {
   isSupervisor,
 } from '@dropline/domain';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectAssignmentsById } from './recordSelectors';
+import {
+  selectAssignmentsById,
+  selectRoute,
+  selectUserById,
+} from './recordSelectors';
 import { selectUser } from './sessionSelectors';
 import { selectSelectedDate, selectToday } from './timeSelectors';
 
@@ -14,6 +18,19 @@ export const selectScope = createSelector(
   (user, scope) =>
     user && !isSupervisor(user) ? { type: 'collector', id: user.id } : scope,
 );
+
+/** The name of the selected collector or route, or "Everyone". */
+export function selectScopeName(state) {
+  const { type, id } = selectScope(state);
+  switch (type) {
+    case 'collector':
+      return selectUserById(state, id)?.name;
+    case 'route':
+      return selectRoute(state, id)?.name;
+    default:
+      return 'Everyone';
+  }
+}
 
 /** Every cached stop of the selected date, in sequence order. */
 export const selectDateAssignments = createSelector(

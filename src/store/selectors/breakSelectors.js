@@ -4,7 +4,7 @@ import {
   isOpenBreak,
 } from '@dropline/domain';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectUser } from './sessionSelectors';
+import { selectNotificationPermission, selectUser } from './sessionSelectors';
 import { selectCurrentMinute } from './timeSelectors';
 
 /** Every cached break, latest first, with the 12-hour auto-close applied. */
@@ -33,3 +33,18 @@ export const selectAllowanceEndAt = createSelector(
       : null;
   },
 );
+
+/** @returns {'unknown' | 'denied' | 'failed' | 'inexact' | 'exact'} */
+export function selectLunchReminderState(state) {
+  const permission = selectNotificationPermission(state);
+  if (!permission) {
+    return 'unknown';
+  }
+  if (!permission.isGranted) {
+    return 'denied';
+  }
+  if (state.device.hasLunchReminderFailed && selectAllowanceEndAt(state)) {
+    return 'failed';
+  }
+  return permission.isExact ? 'exact' : 'inexact';
+}

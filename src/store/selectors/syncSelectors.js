@@ -72,7 +72,8 @@ export function selectCanRevealAlarmCode(state) {
 
 /**
  * The dates that a full sync downloads. They include those of the user's stop in
- * progress and open break, which block new ones until the phone sees them end.
+ * progress and of each open break. Until the phone sees them end, they block new
+ * ones, and a break would show as auto-closed.
  */
 export function selectSyncDates(state) {
   const today = selectToday(state);
@@ -83,9 +84,7 @@ export function selectSyncDates(state) {
       record =>
         record.collectorId === userId && record.status === 'in_progress',
     ),
-    ...Object.values(breaks).filter(
-      record => record.userId === userId && isOpenBreak(record),
-    ),
+    ...Object.values(breaks).filter(isOpenBreak),
   ];
   const dates = [
     selectSelectedDate(state),

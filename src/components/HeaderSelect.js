@@ -1,0 +1,47 @@
+import {
+  COMPACT_MAX_FONT_SCALE,
+  makeStyles,
+  radii,
+  sizes,
+  spacing,
+} from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A pill in the header that shows the chosen `value` and opens its choices. */
+export function HeaderSelect({ label, icon, value, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      label={`${label}: ${value}`}
+      onPress={onPress}
+      style={styles.pill}
+    >
+      <Icon name={icon} color="onHeader" />
+      <Text
+        variant="bodyStrong"
+        color="onHeader"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.value}
+      >
+        {value}
+      </Text>
+      <Icon name="chevron-down" color="onHeader" />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  pill: {
+    height: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.headerControl,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  value: { flex: 1 },
+}));

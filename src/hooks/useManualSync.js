@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+import { syncNow } from '../controllers/syncController';
+import { useRunController } from './useRunController';
+import { useColors } from '../theme';
+
+/**
+ * A sync that the user asks for, by a button or by pulling a scroll view's
+ * `refreshControl`. `isSyncing` ignores the automatic syncs.
+ */
+export function useManualSync() {
+  const colors = useColors();
+  const runController = useRunController();
+  const [isSyncing, setIsSyncing] = useState(false);
+
+  async function startSync() {
+    setIsSyncing(true);
+    await runController(syncNow());
+    setIsSyncing(false);
+  }
+
+  const refreshControl = (
+    <RefreshControl
+      refreshing={isSyncing}
+      onRefresh={startSync}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.card}
+    />
+  );
+  return { isSyncing, startSync, refreshControl };
+}

@@ -1,0 +1,77 @@
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@dropline/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Tag, Text } from '../../components';
+import { useNow } from '../../hooks/useNow';
+import { spacing } from '../../theme';
+import { moment } from '../../utils/time';
+import { formatAllowanceLeft, ON_LUNCH_TAG, WORKING_TAG } from './breakLabels';
+import { ProgressRing } from './ProgressRing';
+
+const MS_PER_SECOND = 1000;
+/** Above this font scale, the state and the allowance do not fit in the ring. */
+const MAX_INNER_FONT_SCALE = 1.15;
+
+/** The only component that renders each second, and only while it shows a lunch. */
+export function LunchTimer({ openBreak, allowanceMinutes, minutesLeft }) {
+  const isFocused = useIsFocused();
+  const isLargeText = useWindowDimensions().fontScale > MAX_INNER_FONT_SCALE;
+  const startMs = openBreak ? Date.parse(openBreak.startAt) : 0;
+  const nowMs = useNow(
+    openBreak && isFocused ? MS_PER_SECOND : MS_PER_MINUTE,
+    startMs,
+  );
+  const elapsedMs = openBreak ? Math.max(0, nowMs - startMs) : 0;
+  const isOverAllowance = minutesLeft < 0;
+  const usedMinutes = allowanceMinutes - minutesLeft;
+
+  const stateTag = <Tag {...(openBreak ? ON_LUNCH_TAG : WORKING_TAG)} />;
+  const allowance = (
+    <Text
+      variant="bodyStrong"
+      color={isOverAllowance ? 'danger' : 'textSecondary'}
+      align="center"
+    >
+      {formatAllowanceLeft(minutesLeft)}
+    </Text>
+  );
+  return (
+    <View style={styles.container}>
+      {isLargeText && stateTag}
+      <ProgressRing
+        fraction={minutesLeft > 0 ? usedMinutes / allowanceMinutes : 1}
+        color={isOverAllowance ? 'danger' : 'primary'}
+      >
+        {!isLargeText && stateTag}
+        <ElapsedTime elapsedMs={elapsedMs} isRunning={Boolean(openBreak)} />
+        {!isLargeText && allowance}
+      </ProgressRing>
+      {isLargeText && allowance}
+    </View>
+  );
+}
+
+function ElapsedTime({ elapsedMs, isRunning }) {
+  const hasHours = elapsedMs >= MS_PER_HOUR;
+  const { hours, minutes, seconds } = moment.utc(elapsedMs).toObject();
+  return (
+    <Text
+      role="timer"
+      aria-label={`Lunch timer: ${hours * 60 + minutes} min ${seconds} s`}
+      variant={hasHours ? 'display' : 'timer'}
+      color={isRunning ? 'text' : 'textSecondary'}
+      isTabular
+      allowFontScaling={false}
+    >
+      {moment.utc(elapsedMs).format(hasHours ? 'H:mm:ss' : 'mm:ss')}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    paddingVertical: spacing.sm,
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+});
