@@ -1,0 +1,76 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
+// A Drizzle instance caches column names, so each connection keeps its own.
+const databasesByClient = new WeakMap();
+
+export function wrapClient(client) {
+  if (!databasesByClient.has(client)) {
+    databasesByClient.set(client, drizzle({ client, casing: 'snake_case' }));
+  }
+  return databasesByClient.get(client);
+}
+
+/** Creates a Drizzle database on a pool. Close it with `db.$client.end()`. */
+export function createDatabase({ databaseUrl, databasePoolSize }, logger) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: databasePoolSize,
+    application_name: 'dropline',
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+  });
+
+  // An `error` event without a listener ends the process. A client emits it
+  // whether idle or checked out, and the pool repeats it for an idle client.
+  pool.on('connect', client =>
+    client.on('error', error =>
+      logger.warn({ error }, 'Database connection lost'),
+    ),
+  );
+  pool.on('error', () => {});
+
+  return wrapClient(pool);
+}
+
+/**
+ * Runs `callback(tx)` in a transaction. Use it in place of `db.transaction`,
+ * which never releases its connection when BEGIN fails.
+ */
+export async function runTransaction(db, callback, options) {
+  const client = await db.$client.connect();
+  try {
+    return await wrapClient(client).transaction(callback, options);
+  } finally {
+    client.release();
+  }
+}
+
+/** Like Drizzle's `inArray`, with one parameter however many values there are. */
+export function isAnyOf(column, values) {
+  return sql`${column} = any(${sql.param(values)})`;
+}
+
+/** The condition for one row of a table whose key is `(orgId, id)`. */
+export function hasKey(table, { orgId, id }) {
+  return and(eq(table.orgId, orgId), eq(table.id, id));
+}
+
+/** The condition for several rows of a table whose key is `(orgId, id)`. */
+export function hasAnyKey(table, { orgId, ids }) {
+  return and(eq(table.orgId, orgId), isAnyOf(table.id, ids));
+}
+
+export async function hasRow(db, table, condition) {
+  const rows = await db
+    .select({ id: table.id })
+    .from(table)
+    .where(condition)
+    .limit(1);
+  return rows.length > 0;
+}

@@ -1,0 +1,60 @@
+import {
+  createCipheriv,
+  createDecipheriv,
+  createSecretKey,
+  randomBytes,
+} from 'node:crypto';
+
+const ALGORITHM = 'aes-256-gcm';
+const NONCE_BYTE_COUNT = 12;
+const TAG_BYTE_COUNT = 16;
+const CIPHER_OPTIONS = { authTagLength: TAG_BYTE_COUNT };
+
+/** Binds a ciphertext to its row, so that it cannot be copied to another. */
+function getAssociatedData({ orgId, locationId }) {
+  return Buffer.from(JSON.stringify([orgId, locationId]));
+}
+
+/**
+ * Encrypts alarm codes as base64(nonce, ciphertext, tag). Both methods take
+ * `{ orgId, locationId }` as their second argument, and map null to null.
+ */
+export function createAlarmCodeCipher(keyBytes) {
+  const key = createSecretKey(keyBytes);
+
+  function encrypt(alarmCode, location) {
+    if (alarmCode === null) {
+      return null;
+    }
+    const nonce = randomBytes(NONCE_BYTE_COUNT);
+    const cipher = createCipheriv(ALGORITHM, key, nonce, CIPHER_OPTIONS);
+    cipher.setAAD(getAssociatedData(location));
+    return Buffer.concat([
+      nonce,
+      cipher.update(alarmCode),
+      cipher.final(),
+      cipher.getAuthTag(),
+    ]).toString('base64');
+  }
+
+  /** Returns undefined if the code was encrypted with another key. */
+  function decrypt(encryptedAlarmCode, location) {
+    if (encryptedAlarmCode === null) {
+      return null;
+    }
+    const bytes = Buffer.from(encryptedAlarmCode, 'base64');
+    const nonce = bytes.subarray(0, NONCE_BYTE_COUNT);
+    const ciphertext = bytes.subarray(NONCE_BYTE_COUNT, -TAG_BYTE_COUNT);
+    const decipher = createDecipheriv(ALGORITHM, key, nonce, CIPHER_OPTIONS);
+    decipher.setAAD(getAssociatedData(location));
+    decipher.setAuthTag(bytes.subarray(-TAG_BYTE_COUNT));
+    const plaintext = decipher.update(ciphertext);
+    try {
+      return Buffer.concat([plaintext, decipher.final()]).toString();
+    } catch {
+      return undefined;
+    }
+  }
+
+  return { encrypt, decrypt };
+}
