@@ -1,0 +1,279 @@
+import { gunzipSync } from 'node:zlib';
+import { MS_PER_MINUTE } from '@dropline/domain';
+import { describe, expect, it } from 'vitest';
+import { createApiClient } from '../../../test/apiClient.js';
+import {
+  createAssignment,
+  createAssignments,
+  createCan,
+  createCassette,
+  createCoin,
+  createContact,
+  createEquipment,
+  createLocation,
+  createRoute,
+  getTimestamp,
+  TODAY,
+  TOMORROW,
+  YESTERDAY,
+} from '../../../test/factories.js';
+import { useTestServer } from '../../../test/testServer.js';
+
+const server = useTestServer();
+
+function getIds(records) {
+  return records.map(record => record.id);
+}
+
+function putStopsOfTwoCollectors() {
+  return server.backOffice.putRecords({
+    routes: [createRoute({ id: 'otherRoute' })],
+    locations: [createLocation({ id: 'otherLocation', routeId: 'otherRoute' })],
+    equipment: [
+      createEquipment(),
+      createEquipment({ id: 'otherEquipment', locationId: 'otherLocation' }),
+    ],
+    contacts: [
+      createContact(),
+      createContact({ id: 'otherContact', locationId: 'otherLocation' }),
+    ],
+    assignments: [
+      createAssignment({ cashLoadLines: [createCassette()] }),
+      createAssignment({
+        id: 'otherStop',
+        collectorId: 'otherCollector',
+        locationId: 'otherLocation',
+        routeId: 'otherRoute',
+        cashLoadLines: [createCan()],
+      }),
+    ],
+  });
+}
+
+describe('scope', () => {
+  it("gives a collector only their own stops' records", async () => {
+    await putStopsOfTwoCollectors();
+
+    expect(await server.collector.sync()).toMatchObject({
+      assignments: [{ id: 'stop' }],
+      cashLoadLines: [{ id: 'cassette' }],
+      locations: [{ id: 'location' }],
+      equipment: [{ id: 'equipment' }],
+      contacts: [{ id: 'contact' }],
+      routes: [{ id: 'route' }],
+      users: [{ id: 'collector' }],
+    });
+  });
+
+  it("gives a supervisor the organization's stops and users", async () => {
+    await putStopsOfTwoCollectors();
+
+    const { assignments, users } = await server.supervisor.sync();
+
+    expect(getIds(assignments)).toEqual(['stop', 'otherStop']);
+    expect(getIds(users)).toEqual([
+      'collector',
+      'otherCollector',
+      'supervisor',
+    ]);
+  });
+
+  it('gives nothing of another organization that uses the same ids', async () => {
+    await putStopsOfTwoCollectors();
+    const other = await server.addOrganization();
+    await other.backOffice.putRecords({ assignments: [createAssignment()] });
+
+    expect(await other.supervisor.sync()).toMatchObject({
+      assignments: [{ id: 'stop' }],
+      cashLoadLines: [],
+      locations: [{ id: 'location' }],
+      equipment: [],
+      contacts: [],
+      routes: [{ orgId: other.orgId }],
+    });
+  });
+
+  it('gives a collector the users that their records name', async () => {
+    await server.backOffice.putRecords({ assignments: [createAssignment()] });
+    await server.supervisor.patch('/assignments/stop', {
+      status: 'in_progress',
+    });
+
+    expect(getIds((await server.collector.sync()).users)).toEqual([
+      'collector',
+      'supervisor',
+    ]);
+  });
+
+  it("gives a supervisor everyone's breaks", async () => {
+    await server.collector.post('/breaks', {
+      id: 'break',
+      startAt: getTimestamp('09:50'),
+    });
+
+    expect(getIds((await server.supervisor.sync()).breaks)).toEqual(['break']);
+  });
+
+  it("gives a collector nobody else's breaks", async () => {
+    await server.collector.post('/breaks', {
+      id: 'break',
+      startAt: getTimestamp('09:50'),
+    });
+
+    expect((await server.otherCollector.sync()).breaks).toEqual([]);
+  });
+
+  it("includes the caller's in-progress stop from another date", async () => {
+    await server.backOffice.putRecords({ assignments: createAssignments(2) });
+    await server.collector.patch('/assignments/stop-2', {
+      status: 'in_progress',
+    });
+
+    expect(getIds((await server.collector.sync(TOMORROW)).assignments)).toEqual(
+      ['stop-2'],
+    );
+  });
+
+  it("includes the caller's open break from another date", async () => {
+    await server.collector.post('/breaks', {
+      id: 'break',
+      startAt: getTimestamp('23:50', YESTERDAY),
+    });
+
+    expect((await server.collector.sync()).breaks).toMatchObject([
+      { id: 'break', date: YESTERDAY },
+    ]);
+  });
+});
+
+describe('records', () => {
+  it("keeps the back office's order of the lines", async () => {
+    const cashLoadLines = [createCoin(), createCan(), createCassette()];
+    await server.backOffice.putRecords({
+      assignments: [createAssignment({ cashLoadLines })],
+    });
+
+    expect(getIds((await server.collector.sync()).cashLoadLines)).toEqual(
+      getIds(cashLoadLines),
+    );
+  });
+
+  it('returns an assignment as a write returns it', async () => {
+    await server.backOffice.putRecords({
+      assignments: [createAssignment({ cashLoadLines: [createCassette()] })],
+    });
+    const { body } = await server.collector.patch('/assignments/stop', {
+      status: 'in_progress',
+    });
+
+    const { assignments, cashLoadLines } = await server.collector.sync();
+
+    expect({ ...assignments[0], cashLoadLines }).toEqual(body);
+  });
+
+  it("defaults the time zones to the organization's", async () => {
+    await server.backOffice.putRecords({ assignments: [createAssignment()] });
+
+    expect(await server.collector.sync()).toMatchObject({
+      locations: [{ timeZone: 'America/Chicago' }],
+      users: [{ timeZone: 'America/Chicago' }],
+    });
+  });
+
+  it('decrypts the alarm code', async () => {
+    await server.backOffice.putRecords({
+      locations: [createLocation({ alarmCode: '0042#' })],
+      assignments: [createAssignment()],
+    });
+
+    expect((await server.collector.sync()).locations[0].alarmCode).toBe(
+      '0042#',
+    );
+  });
+
+  it('omits only the alarm code when the key has changed', async () => {
+    await server.backOffice.putRecords({
+      locations: [createLocation({ alarmCode: '0042#' })],
+      assignments: [createAssignment()],
+    });
+    const app = server.createApp({
+      ALARM_CODE_KEY: Buffer.alloc(32, 2).toString('base64'),
+    });
+
+    const { body } = await createApiClient(
+      app,
+      server.collector.accessToken,
+    ).get(`/sync?date=${TODAY}`);
+
+    expect(body.locations).toMatchObject([{ id: 'location', alarmCode: null }]);
+  });
+
+  it('shows a break that is open after 12 hours as auto-closed', async () => {
+    const startAt = getTimestamp('21:00', YESTERDAY);
+    await server.collector.post('/breaks', {
+      id: 'break',
+      startAt,
+      updatedAt: startAt,
+    });
+
+    expect((await server.collector.sync(YESTERDAY)).breaks).toMatchObject([
+      { endAt: getTimestamp('09:00'), isAutoClosed: true },
+    ]);
+  });
+
+  it('shows when a user last made a request', async () => {
+    await server.collector.sync();
+    server.clock.advance(5 * MS_PER_MINUTE);
+    await server.collector.sync();
+
+    const { users } = await server.supervisor.sync();
+
+    expect(users[0]).toMatchObject({
+      id: 'collector',
+      lastSeenAt: getTimestamp('10:05'),
+    });
+  });
+});
+
+describe('request', () => {
+  it.each(['2027-01-05', '2027-01-19'])(
+    'accepts %s, 7 days from today',
+    async date => {
+      expect((await server.collector.get(`/sync?date=${date}`)).status).toBe(
+        200,
+      );
+    },
+  );
+
+  it.each(['2027-01-04', '2027-01-20', '2027-02-31', 'today', ''])(
+    'rejects the date "%s"',
+    async date => {
+      expect(await server.collector.get(`/sync?date=${date}`)).toMatchObject({
+        status: 400,
+        body: { issues: [{ path: 'date' }] },
+      });
+    },
+  );
+
+  it("counts the range from today in the user's time zone", async () => {
+    await server.updateUser('collector', { timeZone: 'Pacific/Auckland' });
+
+    expect((await server.collector.get('/sync?date=2027-01-20')).status).toBe(
+      200,
+    );
+  });
+
+  it('compresses the response for a client that accepts gzip', async () => {
+    const response = await server.app.request(`/sync?date=${TODAY}`, {
+      headers: {
+        Authorization: `Bearer ${server.collector.accessToken}`,
+        'Accept-Encoding': 'br, gzip',
+      },
+    });
+
+    expect(response.headers.get('Content-Encoding')).toBe('gzip');
+    expect(JSON.parse(gunzipSync(await response.arrayBuffer()))).toEqual(
+      await server.collector.sync(),
+    );
+  });
+});
