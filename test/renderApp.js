@@ -4,7 +4,12 @@ import { App } from '../src/App';
 import { createFakeServices } from './fakes/createFakeServices';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { FakeMapView } from './fakes/FakeMapView';
-import { advanceTime, createTestServer, flushPromises } from './testDevice';
+import {
+  advanceTime,
+  createTestServer,
+  flushPromises,
+  signInDevice,
+} from './testDevice';
 
 // Jest has no native view to report these, and nothing renders without them.
 export const WINDOW_METRICS = {
@@ -87,4 +92,15 @@ export async function renderApp({
       return launch();
     },
   };
+}
+
+/** Renders Dana's app offline, with the write of the controller `thunk` in its queue. */
+export async function renderAppWithQueuedWrite(thunk) {
+  const server = createTestServer();
+  const device = await signInDevice(server);
+  await device.goOffline();
+  await device.run(thunk);
+  device.stop();
+  const services = { ...createAppServices(server), ...device.services };
+  return renderApp({ server, services, isSignedIn: false });
 }

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { buildLocation, buildRecords, buildUser } from '../factories';
 import { press, renderApp } from '../renderApp';
 
-test('check 1: an inactive account is not authorized and stays at Sign-in', async () => {
+test('acceptance check 1: an inactive account is not authorized and stays at Sign-in', async () => {
   const users = [buildUser({ active: false })];
   await renderApp({ records: buildRecords({ users }), isSignedIn: false });
 
@@ -14,7 +14,7 @@ test('check 1: an inactive account is not authorized and stays at Sign-in', asyn
   ).toBeEnabled();
 });
 
-test('check 2: a collector without assignments sees the empty day', async () => {
+test('acceptance check 2: a collector without assignments sees the empty day', async () => {
   await renderApp({ records: buildRecords({ stopCount: 0 }) });
 
   expect(
@@ -22,7 +22,7 @@ test('check 2: a collector without assignments sees the empty day', async () => 
   ).toBeOnTheScreen();
 });
 
-test('check 3: filtering 5 stops by bar leaves 2 rows and a badge of 1', async () => {
+test('acceptance check 3: filtering 5 stops by bar leaves 2 rows and a badge of 1', async () => {
   const locations = ['bar', 'casino', 'bar', 'restaurant', 'other'].map(
     (accountType, index) => buildLocation(index + 1, { accountType }),
   );

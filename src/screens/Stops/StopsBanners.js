@@ -25,7 +25,11 @@ import { ChangeNotices } from './ChangeNotices';
 /** Stays above the list, which opens scrolled and would hide a banner at its top. */
 export function StopsBanners() {
   return (
-    <ScrollView bounces={false} style={styles.banners}>
+    <ScrollView
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.banners}
+    >
       <ConnectionBanner style={styles.banner} />
       <UnsavedWritesBanner style={styles.banner} />
       <OtherDateStopBanner style={styles.banner} />
@@ -166,5 +170,9 @@ function AllDoneBanner({ style }) {
 
 const styles = StyleSheet.create({
   banners: { flexGrow: 0, flexShrink: 0, maxHeight: '34%' },
-  banner: { marginTop: spacing.sm, marginHorizontal: spacing.lg },
+  banner: {
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
+    marginHorizontal: spacing.lg,
+  },
 });

@@ -46,7 +46,7 @@ export function StopsHeader() {
         actions={
           <IconButton
             label="Day’s cash load"
-            icon="safe"
+            icon="safe-square-outline"
             variant="header"
             onPress={() => navigation.navigate('DailyCashLoad')}
           />
