@@ -2,7 +2,11 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { DailyCashLoadScreen } from '../screens/DailyCashLoad/DailyCashLoadScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { ContactFormScreen } from '../screens/Contacts/ContactFormScreen';
+import { ContactsScreen } from '../screens/Contacts/ContactsScreen';
+import { StopDetailScreen } from '../screens/StopDetail/StopDetailScreen';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 
@@ -22,6 +26,10 @@ export function RootNavigator() {
         }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="StopDetail" component={StopDetailScreen} />
+        <Stack.Screen name="Contacts" component={ContactsScreen} />
+        <Stack.Screen name="ContactForm" component={ContactFormScreen} />
+        <Stack.Screen name="DailyCashLoad" component={DailyCashLoadScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -3,6 +3,7 @@ export * from './breakSelectors';
 export * from './recordSelectors';
 export * from './routeMapSelectors';
 export * from './sessionSelectors';
+export * from './stopDetailSelectors';
 export * from './stopListSelectors';
 export * from './syncSelectors';
 export * from './timeSelectors';

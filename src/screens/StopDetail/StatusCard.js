@@ -1,0 +1,109 @@
+import { getHoursOnDate } from '@dropline/domain';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import {
+  Button,
+  Card,
+  ListRow,
+  ReassignSheet,
+  StatusChip,
+  Text,
+  WrappingRow,
+} from '../../components';
+import {
+  selectIsSupervisor,
+  selectLocation,
+  selectOpeningStatus,
+  selectToday,
+  selectUserName,
+} from '../../store/selectors';
+import { spacing } from '../../theme';
+import { formatDate } from '../../utils/formatDate';
+import {
+  formatDayHours,
+  formatOpeningStatus,
+  joinParts,
+} from '../../utils/formatText';
+import { OPENING_STATE_COLORS } from './openingStateColors';
+
+/** Today's stop shows whether the location is open now; another date shows its hours. */
+function selectHoursSummary(state, date, location) {
+  if (date !== selectToday(state)) {
+    const dayHours = getHoursOnDate(location.hours, date);
+    return {
+      text: joinParts(formatDate(date), formatDayHours(dayHours)),
+      color: 'text',
+    };
+  }
+  const status = selectOpeningStatus(state, location);
+  const opensLater = status.state === 'closed' && status.interval !== null;
+  return {
+    text: joinParts(opensLater && 'Closed now', formatOpeningStatus(status)),
+    color: OPENING_STATE_COLORS[status.state],
+  };
+}
+
+export function StatusCard({ assignment }) {
+  const isSupervisor = useSelector(selectIsSupervisor);
+  const location = useSelector(state =>
+    selectLocation(state, assignment.locationId),
+  );
+  const hours = useSelector(
+    state => selectHoursSummary(state, assignment.date, location),
+    shallowEqual,
+  );
+  return (
+    <Card isList>
+      <WrappingRow
+        trailing={<StatusChip status={assignment.status} />}
+        style={styles.summary}
+      >
+        <Text variant="bodyStrong" color={hours.color}>
+          {hours.text}
+        </Text>
+        <Text variant="secondary">{location.address}</Text>
+      </WrappingRow>
+      {isSupervisor && <CollectorRow assignment={assignment} />}
+    </Card>
+  );
+}
+
+function CollectorRow({ assignment }) {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const name = useSelector(state =>
+    selectUserName(state, assignment.collectorId),
+  );
+  const isPending = assignment.status === 'pending';
+  return (
+    <View>
+      <ListRow>
+        <WrappingRow
+          trailing={
+            isPending && (
+              <Button
+                label="Reassign"
+                accessibilityLabel="Reassign stop"
+                variant="tonal"
+                isCompact
+                onPress={() => setIsSheetVisible(true)}
+              />
+            )
+          }
+        >
+          <Text variant="secondary">Assigned to</Text>
+          <Text variant="rowTitle">{name}</Text>
+        </WrappingRow>
+      </ListRow>
+      <ReassignSheet
+        assignments={[assignment]}
+        isVisible={isSheetVisible && isPending}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingVertical: spacing.md },
+});

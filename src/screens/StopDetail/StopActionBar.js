@@ -1,0 +1,137 @@
+import { isFinishedStatus } from '@dropline/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  BottomActionBar,
+  Button,
+  ButtonRow,
+  useConfirm,
+  useToast,
+} from '../../components';
+import {
+  completeAssignment,
+  reopenAssignment,
+  skipAssignment,
+} from '../../controllers/assignmentController';
+import { useRunController } from '../../hooks/useRunController';
+import {
+  selectIsAssignmentReadOnly,
+  selectIsSupervisor,
+} from '../../store/selectors';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { SkipSheet } from './SkipSheet';
+import { useStartStop } from './useStartStop';
+
+/** The actions that the stop's status and the user's role allow, or only the safe area. */
+export function StopActionBar(props) {
+  const { assignment } = props;
+  const insets = useSafeAreaInsets();
+  const isSupervisor = useSelector(selectIsSupervisor);
+  const isReadOnly = useSelector(state =>
+    selectIsAssignmentReadOnly(state, assignment),
+  );
+  const isFinished = isFinishedStatus(assignment.status);
+
+  if (isReadOnly || (isFinished && !isSupervisor)) {
+    return <View style={{ height: insets.bottom }} />;
+  }
+  return (
+    <BottomActionBar>
+      {isFinished ? (
+        <ReopenButton assignmentId={assignment.id} />
+      ) : (
+        <WorkButtons {...props} />
+      )}
+    </BottomActionBar>
+  );
+}
+
+function WorkButtons({ assignment, note, onStarted, onCompletionBlocked }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const runController = useRunController();
+  const showToast = useToast();
+  const startStop = useStartStop(assignment, onStarted);
+  const [isSkipSheetVisible, setIsSkipSheetVisible] = useState(false);
+
+  function returnToStops(title) {
+    navigation.popTo('Tabs', { screen: 'Stops' });
+    showToast({ tone: 'success', title });
+  }
+
+  async function completeStop() {
+    const { errorCode } = await dispatch(
+      completeAssignment(assignment.id, note.text),
+    );
+    if (!errorCode) {
+      returnToStops(`Stop ${assignment.sequence} completed`);
+    } else if (errorCode === 'completion_blocked') {
+      onCompletionBlocked();
+    } else {
+      showToast({ tone: 'danger', title: getErrorMessage(errorCode) });
+    }
+  }
+
+  /** The note is saved first, because a skipped stop accepts none. */
+  async function openSkipSheet() {
+    Keyboard.dismiss();
+    const { errorCode } = await note.save();
+    setIsSkipSheetVisible(!errorCode);
+  }
+
+  async function skipStop(skipReason) {
+    const { errorCode } = await runController(
+      skipAssignment(assignment.id, skipReason),
+    );
+    if (!errorCode) {
+      returnToStops(`Stop ${assignment.sequence} skipped`);
+    }
+  }
+
+  return (
+    <>
+      <ButtonRow
+        secondary={{ label: 'Skip', onPress: openSkipSheet }}
+        primary={
+          assignment.status === 'pending'
+            ? { label: 'Start Stop', icon: 'play', onPress: startStop }
+            : { label: 'Complete', icon: 'check', onPress: completeStop }
+        }
+      />
+      <SkipSheet
+        isVisible={isSkipSheetVisible}
+        onClose={() => setIsSkipSheetVisible(false)}
+        onSkip={skipStop}
+      />
+    </>
+  );
+}
+
+function ReopenButton({ assignmentId }) {
+  const confirm = useConfirm();
+  const runController = useRunController();
+
+  async function reopenStop() {
+    const isConfirmed = await confirm({
+      title: 'Reopen this stop?',
+      message:
+        'It goes back to Pending, and its ticks, times, reason and note are cleared. The back office keeps the earlier attempt.',
+      confirmLabel: 'Reopen',
+    });
+    if (isConfirmed) {
+      await runController(reopenAssignment(assignmentId));
+    }
+  }
+
+  return (
+    <Button
+      label="Reopen stop"
+      variant="tonal"
+      icon="restore"
+      onPress={reopenStop}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { memo } from 'react';
+import { useSelector } from 'react-redux';
+import { BackHeader, IconButton, SegmentedControl } from '../../components';
+import { useOpenNavigation } from '../../hooks/useOpenNavigation';
+import { selectLocation, selectRoute } from '../../store/selectors';
+import { joinParts } from '../../utils/formatText';
+import { ACCOUNT_TYPE_LABELS } from '../../utils/labels';
+import { TAB_ROUTES } from './tabRoutes';
+
+const TAB_OPTIONS = TAB_ROUTES.map(({ key, title }) => ({
+  value: key,
+  label: title,
+}));
+
+export const StopHeader = memo(function StopHeaderContent({
+  sequence,
+  locationId,
+  routeId,
+  tabKey,
+  onTabChange,
+}) {
+  const openNavigation = useOpenNavigation();
+  const location = useSelector(state => selectLocation(state, locationId));
+  const route = useSelector(state => selectRoute(state, routeId));
+  return (
+    <BackHeader
+      title={location.name}
+      subtitle={joinParts(
+        `Stop ${sequence}`,
+        route?.name,
+        ACCOUNT_TYPE_LABELS[location.accountType],
+      )}
+      actions={
+        <IconButton
+          label="Navigate"
+          icon="navigation-variant"
+          variant="header"
+          onPress={() => openNavigation(location)}
+        />
+      }
+    >
+      <SegmentedControl
+        variant="header"
+        options={TAB_OPTIONS}
+        value={tabKey}
+        onChange={onTabChange}
+      />
+    </BackHeader>
+  );
+});

@@ -1,0 +1,5 @@
+export const OPENING_STATE_COLORS = {
+  open: 'success',
+  closed: 'danger',
+  unknown: 'textSecondary',
+};
