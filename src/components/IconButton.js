@@ -67,7 +67,12 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'center',
   },
   tonal: { backgroundColor: colors.primaryTint },
-  floating: { backgroundColor: colors.card, boxShadow: shadows.floating },
+  floating: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
   header: { backgroundColor: colors.headerControl, borderRadius: radii.card },
   disabled: { opacity: 0.45 },
   badge: {

@@ -1,8 +1,20 @@
+import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { typography, useColors } from '../theme';
+import { COMPACT_MAX_FONT_SCALE, typography, useColors } from '../theme';
 
 const MAX_FONT_SCALE = 2;
 const SECONDARY_VARIANTS = ['secondary', 'label'];
+
+const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+/** Caps the font scale of each `Text` within, for a bar that cannot scroll. */
+export function CompactTextScope({ children }) {
+  return (
+    <MaxFontScaleContext value={COMPACT_MAX_FONT_SCALE}>
+      {children}
+    </MaxFontScaleContext>
+  );
+}
 
 /**
  * `variant` is a key of `typography` and `color` is a theme color name.
@@ -17,9 +29,10 @@ export function Text({
   ...props
 }) {
   const colors = useColors();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[
         variantStyles[variant],

@@ -28,7 +28,7 @@ export { SequenceBadge } from './SequenceBadge';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
 export { StatusChip, Tag } from './Tag';
-export { Text } from './Text';
+export { CompactTextScope, Text } from './Text';
 export { TextField } from './TextField';
 export { Touchable } from './Touchable';
 export { WrappingRow } from './WrappingRow';

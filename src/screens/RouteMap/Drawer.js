@@ -1,6 +1,10 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  Pressable,
+} from 'react-native-gesture-handler';
 import Animated, {
   clamp,
   useAnimatedStyle,
@@ -8,10 +12,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { Text, Touchable } from '../../components';
+import { CompactTextScope, Text } from '../../components';
 import {
   ANIMATION_DURATION_MS,
-  COMPACT_MAX_FONT_SCALE,
   makeStyles,
   radii,
   shadows,
@@ -70,33 +73,31 @@ export function Drawer({ drawer, title, subtitle, accessory, children }) {
     <Animated.View style={[styles.drawer, heightStyle]}>
       <GestureDetector gesture={panGesture}>
         <View collapsable={false} style={styles.header}>
-          <Touchable
-            label={isExpanded ? 'Collapse list' : 'Expand list'}
+          {/* Gesture Handler's Pressable yields to the pan, so a swipe is no press. */}
+          <Pressable
+            role="button"
+            aria-label={isExpanded ? 'Collapse list' : 'Expand list'}
             aria-expanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
             style={styles.toggle}
           >
-            <View style={styles.handle} />
-          </Touchable>
-          <View style={styles.titles}>
-            <Text
-              role="heading"
-              variant="heading"
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            >
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text
-                variant="secondary"
-                aria-live="polite"
-                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-              >
-                {subtitle}
+            {({ pressed }) => (
+              <View style={[styles.handle, pressed && styles.pressedHandle]} />
+            )}
+          </Pressable>
+          <CompactTextScope>
+            <View style={styles.titles}>
+              <Text role="heading" variant="heading">
+                {title}
               </Text>
-            ) : null}
-          </View>
-          {accessory}
+              {subtitle ? (
+                <Text variant="secondary" aria-live="polite">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            {accessory}
+          </CompactTextScope>
         </View>
       </GestureDetector>
       {children}
@@ -113,7 +114,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.card,
-    boxShadow: shadows.floating,
+    // The outline separates the drawer from the dark map, where no shadow shows.
+    boxShadow: `0 -1px 0 ${colors.border}, ${shadows.floating}`,
   },
   header: {
     minHeight: sizes.touchTarget,
@@ -132,5 +134,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.borderStrong,
   },
+  pressedHandle: { backgroundColor: colors.primary },
   titles: { flex: 1, pointerEvents: 'none' },
 }));

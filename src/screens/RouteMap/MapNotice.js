@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Banner, useToast } from '../../components';
+import { Banner, CompactTextScope, useToast } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { selectPosition, selectPreview } from '../../store/selectors';
 import { shadows, spacing } from '../../theme';
@@ -77,18 +77,20 @@ export function MapNotice({ tileState, stopCount }) {
   }
   const { id, ...bannerProps } = notice;
   return (
-    <Banner
-      tone="warning"
-      {...bannerProps}
-      onDismiss={() => setDismissedIds([...dismissedIds, id])}
-      style={styles.banner}
-    />
+    <CompactTextScope>
+      <Banner
+        tone="warning"
+        {...bannerProps}
+        onDismiss={() => setDismissedIds([...dismissedIds, id])}
+        style={styles.banner}
+      />
+    </CompactTextScope>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    marginTop: spacing.sm,
+    marginTop: spacing.md,
     marginHorizontal: spacing.lg,
     boxShadow: shadows.floating,
   },

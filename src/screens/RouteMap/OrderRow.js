@@ -40,17 +40,7 @@ function OrderRow({ assignment, onSelect, ...props }) {
 
 /** A stop that keeps its index. */
 export function LockedRow(props) {
-  const styles = useStyles();
-  return (
-    <OrderRow
-      trailing={
-        <View style={styles.trailing}>
-          <Icon name="lock-outline" size={20} />
-        </View>
-      }
-      {...props}
-    />
-  );
+  return <OrderRow trailing={<Icon name="lock-outline" />} {...props} />;
 }
 
 /**
@@ -67,51 +57,46 @@ export function MovableRow({ index, count, onMove, ...props }) {
   }
 
   return (
-    <OrderRow
-      hasDivider={!isDragging}
-      style={isDragging && styles.dragging}
-      onLongPress={startDrag}
-      accessibilityActions={[
-        ...(index > 0 ? [MOVE_UP_ACTION] : []),
-        ...(index < count - 1 ? [MOVE_DOWN_ACTION] : []),
-      ]}
-      onAccessibilityAction={handleAction}
-      trailing={
-        <View
-          testID="drag-handle"
-          onStartShouldSetResponder={() => true}
-          onResponderGrant={() => {
-            startDrag();
-          }}
-          style={styles.trailing}
-        >
-          <Icon
-            name="drag-horizontal-variant"
-            color={isDragging ? 'primary' : undefined}
-          />
-        </View>
-      }
-      {...props}
-    />
+    <View>
+      {isDragging && <View style={styles.liftedCard} />}
+      <OrderRow
+        trailing={<Icon name="drag-horizontal-variant" />}
+        style={isDragging && styles.liftedRow}
+        onLongPress={startDrag}
+        accessibilityActions={[
+          ...(index > 0 ? [MOVE_UP_ACTION] : []),
+          ...(index < count - 1 ? [MOVE_DOWN_ACTION] : []),
+        ]}
+        onAccessibilityAction={handleAction}
+        {...props}
+      />
+      <View
+        testID="drag-handle"
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={startDrag}
+        style={styles.handleArea}
+      />
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  trailing: {
-    width: sizes.touchTarget,
-    marginLeft: -spacing.md,
-    alignSelf: 'stretch',
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-  },
-  dragging: {
-    marginHorizontal: spacing.sm,
-    paddingHorizontal: spacing.sm,
-    // Replaces the divider, so that the row keeps its height.
-    paddingTop: 1,
+  liftedCard: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: spacing.sm,
+    right: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.primaryTint,
     boxShadow: shadows.floating,
-    opacity: 1,
+  },
+  liftedRow: { borderTopColor: colors.primaryTint },
+  handleArea: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: 0,
+    width: sizes.touchTarget + spacing.sm,
   },
 }));

@@ -3,7 +3,13 @@ import { useLayoutEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
-import { ButtonRow, Switch, Tag, useToast } from '../../components';
+import {
+  ButtonRow,
+  CompactTextScope,
+  Switch,
+  Tag,
+  useToast,
+} from '../../components';
 import { applyPreview, optimizeRoute } from '../../controllers/routeController';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRunController } from '../../hooks/useRunController';
@@ -91,18 +97,20 @@ export function PreviewDrawer({ drawer, preview }) {
       <View
         style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
       >
-        {isCurrentOrder ? (
-          <ButtonRow primary={{ label: 'Done', onPress: close }} />
-        ) : (
-          <ButtonRow
-            secondary={{ label: 'Cancel', onPress: close }}
-            primary={{
-              label: 'Apply',
-              isLoading: isOptimizing,
-              onPress: apply,
-            }}
-          />
-        )}
+        <CompactTextScope>
+          {isCurrentOrder ? (
+            <ButtonRow primary={{ label: 'Done', onPress: close }} />
+          ) : (
+            <ButtonRow
+              secondary={{ label: 'Cancel', onPress: close }}
+              primary={{
+                label: 'Apply',
+                isLoading: isOptimizing,
+                onPress: apply,
+              }}
+            />
+          )}
+        </CompactTextScope>
       </View>
     </Drawer>
   );

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { IconButton, useToast } from '../../components';
@@ -19,6 +19,7 @@ import {
   createPins,
   getCoordinates,
 } from './mapOverlays';
+import { useMapPadding } from './useMapPadding';
 import { usePositionUpdates } from './usePositionUpdates';
 import { useTileState } from './useTileState';
 
@@ -63,17 +64,8 @@ function useAutomaticFit(fitRoute, coordinates, padding) {
   }, [pointsKey, padding]);
 }
 
-/**
- * The map with its notice and buttons. The collapsed drawer covers the bottom
- * `coveredHeight` of it, and with `isCovered` the expanded one covers the rest.
- */
-export function RouteMap({
-  coveredHeight,
-  isCovered,
-  selectedId,
-  onPinPress,
-  onMapPress,
-}) {
+/** The map with its notice and buttons, behind the drawer from `useDrawer`. */
+export function RouteMap({ drawer, selectedId, onPinPress }) {
   const { MapView } = useServices();
   const dispatch = useDispatch();
   const showToast = useToast();
@@ -82,16 +74,7 @@ export function RouteMap({
   const { coordinate: currentPosition } = useSelector(selectPosition);
   const { pins, polylines, coordinates } = useOverlays(selectedId);
   const { tileState, handleTilesLoad } = useTileState();
-  const [noticeHeight, setNoticeHeight] = useState(0);
-  const padding = useMemo(
-    () => ({
-      top: radii.sheet + noticeHeight,
-      right: 0,
-      bottom: coveredHeight,
-      left: 0,
-    }),
-    [noticeHeight, coveredHeight],
-  );
+  const { padding, handleNoticeLayout } = useMapPadding(drawer);
 
   function fitRoute() {
     mapRef.current.fitToCoordinates(coordinates);
@@ -114,7 +97,7 @@ export function RouteMap({
   useAutomaticFit(fitRoute, coordinates, padding);
 
   return (
-    <View aria-hidden={isCovered} style={styles.container}>
+    <View aria-hidden={drawer.isExpanded} style={styles.container}>
       <View style={styles.map}>
         <MapView
           ref={mapRef}
@@ -124,12 +107,17 @@ export function RouteMap({
           isDark={isDark}
           padding={padding}
           onPinPress={onPinPress}
-          onMapPress={onMapPress}
+          onMapPress={() => drawer.setIsExpanded(false)}
           onTilesLoad={handleTilesLoad}
         />
       </View>
-      {!isCovered && (
-        <View style={[styles.buttons, { bottom: coveredHeight + spacing.md }]}>
+      {!drawer.isExpanded && (
+        <View
+          style={[
+            styles.buttons,
+            { bottom: drawer.collapsedHeight + spacing.md },
+          ]}
+        >
           <IconButton
             label="Show whole route"
             icon="fit-to-screen-outline"
@@ -144,12 +132,7 @@ export function RouteMap({
           />
         </View>
       )}
-      <View
-        onLayout={({ nativeEvent }) =>
-          setNoticeHeight(nativeEvent.layout.height)
-        }
-        style={styles.notice}
-      >
+      <View onLayout={handleNoticeLayout} style={styles.notice}>
         <MapNotice tileState={tileState} stopCount={coordinates.length} />
       </View>
     </View>
@@ -164,7 +147,6 @@ const styles = StyleSheet.create({
   buttons: {
     position: 'absolute',
     right: spacing.lg,
-    flexDirection: 'row',
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },

@@ -72,11 +72,9 @@ function MapWithDrawer() {
   return (
     <View style={styles.fill} onLayout={drawer.handleAreaLayout}>
       <RouteMap
-        coveredHeight={drawer.collapsedHeight}
-        isCovered={drawer.isExpanded}
+        drawer={drawer}
         selectedId={selectedId}
         onPinPress={setSelectedId}
-        onMapPress={() => drawer.setIsExpanded(false)}
       />
       {renderDrawer()}
       <PinCard assignmentId={selectedId} onClose={() => setSelectedId(null)} />

@@ -1,5 +1,6 @@
+import { StyleSheet } from 'react-native';
 import { ListRow, SequenceBadge, Text } from '../../components';
-import { makeStyles, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 /** A stop in the drawer. The remaining props go to `ListRow`. */
 export function StopLine({
@@ -10,7 +11,6 @@ export function StopLine({
   style,
   ...props
 }) {
-  const styles = useStyles();
   const { sequence, status } = assignment;
   return (
     <ListRow
@@ -28,6 +28,6 @@ export function StopLine({
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  row: { marginHorizontal: spacing.lg, backgroundColor: colors.card },
-}));
+const styles = StyleSheet.create({
+  row: { marginHorizontal: spacing.lg },
+});

@@ -54,10 +54,9 @@ export function describeArrival({ arrivalTime, isClosedOnArrival }, location) {
   const isBeforeOpening = status.state === 'closed' && status.interval;
   const time = formatTime(arrivalTime, location.timeZone);
   if (isClosedOnArrival) {
-    const text = joinParts(
-      'Closed on arrival',
-      isBeforeOpening && formatOpeningStatus(status),
-    );
+    const text = isBeforeOpening
+      ? `Closed until ${status.interval.opensAt.slice(-5)}`
+      : 'Closed on arrival';
     return { time, text, isClosed: true };
   }
   // An arrival at the very minute of closing still counts as on time.

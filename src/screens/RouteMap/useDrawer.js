@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { spacing } from '../../theme';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
 
 /** `fraction` is of the area below the header; `minHeight` is at font scale 1. */
 const COLLAPSED_SIZES = {
   list: { fraction: 0.39, minHeight: 172 },
   preview: { fraction: 0.56, minHeight: 300 },
 };
-const MAX_COLLAPSED_FRACTION = 0.72;
+const MIN_MAP_HEIGHT = 132;
 
 /** Holds the drawer's state and its two heights. Each `mode` starts collapsed. */
 export function useDrawer(mode) {
@@ -29,10 +29,14 @@ export function useDrawer(mode) {
 
   const { fraction, minHeight } = COLLAPSED_SIZES[mode];
   const collapsedHeight = Math.min(
-    Math.max(areaHeight * fraction, minHeight * Math.sqrt(fontScale)),
-    areaHeight * MAX_COLLAPSED_FRACTION,
+    Math.max(
+      areaHeight * fraction,
+      minHeight * Math.min(fontScale, COMPACT_MAX_FONT_SCALE),
+    ),
+    Math.max(areaHeight - MIN_MAP_HEIGHT, 0),
   );
   return {
+    areaHeight,
     collapsedHeight: Math.round(collapsedHeight),
     expandedHeight: Math.max(areaHeight - spacing.md, 0),
     isExpanded,
