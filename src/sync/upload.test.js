@@ -4,6 +4,7 @@ import {
   buildContact,
   buildRecords,
 } from '../../test/factories';
+import { createApiError } from '../../test/fakes/createFakeConnection';
 import {
   advanceTime,
   createTestServer,
@@ -55,13 +56,6 @@ const getDeviceStop = id => device.select(selectAssignment, id);
 
 function answerNextPatch(createResponse) {
   device.services.connection.intercept(/^PATCH/, createResponse);
-}
-
-function createApiError(status, headers) {
-  return Response.json(
-    { code: 'test_error', message: 'Test error.', requestId: 'request-1' },
-    { status, headers: { 'Dropline-Api-Version': '1', ...headers } },
-  );
 }
 
 async function startAndComplete(phone, assignmentId) {

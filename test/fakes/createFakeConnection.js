@@ -57,3 +57,11 @@ export function createFakeConnection(server) {
 
   return connection;
 }
+
+/** An error response of the API, for a handler of `intercept`. */
+export function createApiError(status, headers) {
+  return Response.json(
+    { code: 'test_error', message: 'Test error.', requestId: 'request-1' },
+    { status, headers: { 'Dropline-Api-Version': '1', ...headers } },
+  );
+}
