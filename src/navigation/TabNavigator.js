@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BreakScreen } from '../screens/Break/BreakScreen';
 import { RouteMapScreen } from '../screens/RouteMap/RouteMapScreen';
 import { StopsScreen } from '../screens/Stops/StopsScreen';
 import { TabBar } from './TabBar';
@@ -14,6 +15,7 @@ export function TabNavigator() {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tab.Screen name="Stops" component={StopsScreen} />
       <Tab.Screen name="Map" component={RouteMapScreen} />
+      <Tab.Screen name="Break" component={BreakScreen} />
     </Tab.Navigator>
   );
 }
