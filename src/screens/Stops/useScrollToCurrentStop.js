@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { shallowEqual, useSelector } from 'react-redux';
+import { useServices } from '../../hooks/useServices';
 import {
   selectCurrentAssignmentId,
   selectDayProgress,
@@ -11,6 +12,28 @@ import {
 
 // A third of the way down, which leaves the previous stop in view.
 const CURRENT_ROW_VIEW_POSITION = 0.33;
+const SCREEN_TRANSITION_MS = 300;
+
+/** A screen gains focus while it is still detached, when its list cannot scroll. */
+function useIsOnScreen() {
+  const { clock } = useServices();
+  const isFocused = useIsFocused();
+  const [hasAppeared, setHasAppeared] = useState(isFocused);
+
+  useEffect(() => {
+    if (!isFocused) {
+      setHasAppeared(false);
+      return undefined;
+    }
+    const timer = clock.setTimeout(
+      () => setHasAppeared(true),
+      SCREEN_TRANSITION_MS,
+    );
+    return () => clock.clearTimeout(timer);
+  }, [clock, isFocused]);
+
+  return isFocused && hasAppeared;
+}
 
 /**
  * Scrolls the list to the current stop when it opens, when a stop is started or
@@ -22,7 +45,7 @@ export function useScrollToCurrentStop(items) {
   const listRef = useRef(null);
   const previousRef = useRef(null);
   const [isLoaded, setIsLoaded] = useState(false);
-  const isFocused = useIsFocused();
+  const isOnScreen = useIsOnScreen();
   const isMotionReduced = useReducedMotion();
   const scope = useSelector(selectScope);
   const filters = useSelector(selectStopFilters);
@@ -32,7 +55,7 @@ export function useScrollToCurrentStop(items) {
   useEffect(() => {
     const previous = previousRef.current;
     const next = { scope, filters, currentId, doneCount };
-    if (!isLoaded || !isFocused || shallowEqual(previous, next)) {
+    if (!isLoaded || !isOnScreen || shallowEqual(previous, next)) {
       return;
     }
     previousRef.current = next;
@@ -53,7 +76,7 @@ export function useScrollToCurrentStop(items) {
     }
   }, [
     isLoaded,
-    isFocused,
+    isOnScreen,
     isMotionReduced,
     items,
     scope,
