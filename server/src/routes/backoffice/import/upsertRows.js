@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
+const KEY_FIELDS = ['orgId', 'id'];
+
 function joinWithCommas(items) {
   return sql.join(items, sql`, `);
 }
@@ -13,7 +15,11 @@ export async function upsertRows(tx, table, orgId, rows) {
   if (rows.length === 0) {
     return;
   }
-  const fields = Object.keys(rows[0]).filter(field => field !== 'orgId');
+  // Assigning a key column, even its own value, takes the row lock that blocks
+  // every foreign key check, which deadlocks with the crews' writes.
+  const fields = Object.keys(rows[0]).filter(
+    field => !KEY_FIELDS.includes(field),
+  );
   const columns = fields.map(field => sql.identifier(toSnakeCase(field)));
   const definitions = fields.map(
     field =>
@@ -22,8 +28,8 @@ export async function upsertRows(tx, table, orgId, rows) {
   const updates = columns.map(column => sql`${column} = excluded.${column}`);
 
   await tx.execute(sql`
-    insert into ${table} (org_id, ${joinWithCommas(columns)})
+    insert into ${table} (org_id, id, ${joinWithCommas(columns)})
     select ${orgId}, *
-    from json_to_recordset(${JSON.stringify(rows)}) as input(${joinWithCommas(definitions)})
+    from json_to_recordset(${JSON.stringify(rows)}) as input(id text, ${joinWithCommas(definitions)})
     on conflict (org_id, id) do update set ${joinWithCommas(updates)}`);
 }
