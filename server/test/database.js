@@ -9,7 +9,7 @@ import { createLogger } from '../src/logger.js';
 const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';
 
 /** Debian authenticates local users on its socket; Homebrew trusts localhost. */
-function getAdminUrl() {
+export function getAdminUrl() {
   if (process.env.DATABASE_URL) {
     return process.env.DATABASE_URL;
   }

@@ -32,11 +32,8 @@ function createBackOfficeClient(app, apiKey) {
   };
 }
 
-/**
- * Creates an organization with one route and one location, and clients for its
- * back office and its signed-in `collector`, `otherCollector` and `supervisor`.
- */
-export async function createTestOrganization({ app, db, clock }, fields) {
+/** Creates an organization with no records: `{ orgId, backOffice, signIn }`. */
+export async function createEmptyOrganization({ app, db, clock }, fields) {
   const getNow = () => new Date(clock.now()).toISOString();
   const { id: orgId } = await createOrganization(db, {
     name: 'Prairie Gaming',
@@ -48,8 +45,29 @@ export async function createTestOrganization({ app, db, clock }, fields) {
     name: 'Tests',
     now: getNow(),
   });
-  const backOffice = createBackOfficeClient(app, apiKey);
 
+  async function signIn(userId) {
+    const tokens = await createSession(db, { orgId, userId, now: getNow() });
+    const client = createApiClient(app, tokens.accessToken);
+    return {
+      ...client,
+      ...tokens,
+      sync: (date = TODAY) => getBody(client.get(`/sync?date=${date}`)),
+    };
+  }
+
+  return { orgId, backOffice: createBackOfficeClient(app, apiKey), signIn };
+}
+
+/**
+ * Creates an organization with one route and one location, and clients for its
+ * back office and its signed-in `collector`, `otherCollector` and `supervisor`.
+ */
+export async function createTestOrganization(server, fields) {
+  const { orgId, backOffice, signIn } = await createEmptyOrganization(
+    server,
+    fields,
+  );
   const users = {
     collector: createUser(),
     otherCollector: createUser({ id: 'otherCollector', name: 'Marcus Bell' }),
@@ -64,16 +82,6 @@ export async function createTestOrganization({ app, db, clock }, fields) {
     routes: [createRoute()],
     locations: [createLocation()],
   });
-
-  async function signIn(userId) {
-    const tokens = await createSession(db, { orgId, userId, now: getNow() });
-    const client = createApiClient(app, tokens.accessToken);
-    return {
-      ...client,
-      ...tokens,
-      sync: (date = TODAY) => getBody(client.get(`/sync?date=${date}`)),
-    };
-  }
 
   return {
     orgId,

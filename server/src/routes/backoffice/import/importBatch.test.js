@@ -1,0 +1,237 @@
+import { describe, expect, it } from 'vitest';
+import {
+  createAssignment,
+  createAssignments,
+  createCan,
+  createCassette,
+  createCoin,
+  createContact,
+  createEquipment,
+  createLocation,
+  createUser,
+  getTimestamp,
+} from '../../../../test/factories.js';
+import { dumpDatabase, useTestServer } from '../../../../test/testServer.js';
+
+const server = useTestServer();
+
+function putBatch(batch) {
+  return server.backOffice.put('/backoffice/records', batch);
+}
+
+it('changes nothing when the same records are sent again', async () => {
+  const batch = {
+    users: Object.values(server.users),
+    locations: [
+      createLocation({
+        alarmCode: '0042',
+        hours: { 0: null, 5: { open: '11:00', close: '02:00' } },
+      }),
+    ],
+    equipment: [createEquipment()],
+    contacts: [createContact()],
+    assignments: [
+      createAssignment({
+        cashLoadLines: [createCassette(), createCan(), createCoin()],
+      }),
+    ],
+  };
+  await putBatch(batch);
+  const expectedDump = await dumpDatabase(server.db);
+  server.clock.advance(1000);
+
+  await putBatch(batch);
+
+  expect(await dumpDatabase(server.db)).toBe(expectedDump);
+});
+
+it('counts created, updated and unchanged records', async () => {
+  await putBatch({ assignments: createAssignments(3) });
+  const assignments = createAssignments(6);
+  assignments[0].instructions = 'Use the side door';
+
+  const { body } = await putBatch({ assignments });
+
+  expect(body.counts.assignments).toEqual({
+    created: 3,
+    updated: 1,
+    unchanged: 2,
+  });
+});
+
+it('stores a batch of 10,000 records', async () => {
+  const { body } = await putBatch({
+    assignments: createAssignments(10_000, { date: '2026-01-01' }),
+  });
+
+  expect(body.counts.assignments.created).toBe(10_000);
+});
+
+it("rejects a reference to another organization's record", async () => {
+  const other = await server.addOrganization();
+  await other.backOffice.putRecords({
+    locations: [createLocation({ id: 'foreign' })],
+  });
+
+  const { body } = await putBatch({
+    assignments: [createAssignment({ locationId: 'foreign' })],
+  });
+
+  expect(body.issues).toMatchObject([{ path: 'assignments.0.locationId' }]);
+});
+
+it("rejects the id of another stop's line", async () => {
+  await putBatch({
+    assignments: [createAssignment({ cashLoadLines: [createCan()] })],
+  });
+
+  const { body } = await putBatch({
+    assignments: [
+      createAssignment({ id: 'second', cashLoadLines: [createCan()] }),
+    ],
+  });
+
+  expect(body.issues).toMatchObject([
+    { path: 'assignments.0.cashLoadLines.0.id' },
+  ]);
+});
+
+describe('locations', () => {
+  it('stores the alarm code nowhere in plaintext', async () => {
+    await putBatch({
+      locations: [createLocation({ alarmCode: '*4827#' })],
+      assignments: [createAssignment()],
+    });
+    await server.collector.patch(
+      '/assignments/stop',
+      { status: 'in_progress' },
+      { 'Idempotency-Key': 'start' },
+    );
+    await server.collector.post(
+      '/access-logs',
+      { id: 'reveal', locationId: 'location', at: getTimestamp('10:00') },
+      { 'Idempotency-Key': 'reveal' },
+    );
+
+    expect(await dumpDatabase(server.db)).not.toContain('*4827#');
+  });
+
+  it('updates a location whose only change is its alarm code', async () => {
+    await putBatch({
+      locations: [createLocation({ alarmCode: '1111' })],
+      assignments: [createAssignment()],
+    });
+
+    await putBatch({ locations: [createLocation({ alarmCode: '2222' })] });
+
+    expect((await server.collector.sync()).locations[0].alarmCode).toBe('2222');
+  });
+});
+
+describe('users', () => {
+  it('rejects the ssoSubject of an active user in any organization', async () => {
+    const other = await server.addOrganization();
+
+    const { body } = await putBatch({
+      users: [createUser({ ssoSubject: other.users.collector.ssoSubject })],
+    });
+
+    expect(body.issues).toMatchObject([{ path: 'users.0.ssoSubject' }]);
+  });
+
+  it('moves an ssoSubject from a deactivated user to a new one', async () => {
+    const { collector } = server.users;
+
+    const response = await putBatch({
+      users: [
+        { ...collector, id: 'rehired' },
+        { ...collector, active: false },
+      ],
+    });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('keeps two users active when they exchange their ssoSubject', async () => {
+    const { collector, otherCollector } = server.users;
+
+    await server.backOffice.putRecords({
+      users: [
+        { ...collector, ssoSubject: otherCollector.ssoSubject },
+        { ...otherCollector, ssoSubject: collector.ssoSubject },
+      ],
+    });
+
+    expect(
+      (await server.supervisor.sync()).users.map(user => user.active),
+    ).toEqual([true, true, true]);
+  });
+});
+
+describe('contacts', () => {
+  async function putContact(fields) {
+    await server.backOffice.putRecords({
+      contacts: [createContact(fields)],
+      assignments: [createAssignment()],
+    });
+  }
+
+  async function getContactNames() {
+    return (await server.collector.sync()).contacts.map(
+      contact => contact.name,
+    );
+  }
+
+  async function editContactAsCrew() {
+    await putContact({ updatedAt: getTimestamp('08:00') });
+    await server.collector.patch('/contacts/contact', {
+      name: 'Crew',
+      updatedAt: getTimestamp('09:00'),
+    });
+  }
+
+  it.each([
+    ['08:30', 'Crew'],
+    ['09:00', 'Office'],
+    ['09:30', 'Office'],
+  ])(
+    "resolves an export of %s against a crew's edit of 09:00 as %s",
+    async (time, expectedName) => {
+      await editContactAsCrew();
+
+      await putContact({ name: 'Office', updatedAt: getTimestamp(time) });
+
+      expect(await getContactNames()).toEqual([expectedName]);
+    },
+  );
+
+  it.each([undefined, getTimestamp('23:00')])(
+    "keeps a crew's edit when a record with updatedAt %s is sent again",
+    async updatedAt => {
+      await putContact({ updatedAt });
+      await server.collector.patch('/contacts/contact', { name: 'Crew' });
+      server.clock.advance(1000);
+
+      await putContact({ updatedAt });
+
+      expect(await getContactNames()).toEqual(['Crew']);
+    },
+  );
+
+  it('applies a changed record without updatedAt', async () => {
+    await editContactAsCrew();
+
+    await putContact({ name: 'Office' });
+
+    expect(await getContactNames()).toEqual(['Office']);
+  });
+
+  it('does not restore a deleted contact', async () => {
+    await putContact();
+    await server.collector.delete('/contacts/contact');
+
+    await putContact({ name: 'Office' });
+
+    expect(await getContactNames()).toEqual([]);
+  });
+});
