@@ -6,6 +6,14 @@ import { useServices } from '../../hooks/useServices';
 export const REVEAL_DURATION_SECONDS = 30;
 const MS_PER_SECOND = 1000;
 
+/** A negative `elapsedMs` means that the clock was set back, which ends the reveal. */
+function getRemainingSeconds(elapsedMs) {
+  const elapsedSeconds = Math.floor(elapsedMs / MS_PER_SECOND);
+  return elapsedMs < 0
+    ? 0
+    : Math.max(REVEAL_DURATION_SECONDS - elapsedSeconds, 0);
+}
+
 /**
  * Returns `{ remainingSeconds, reveal, hide }`. The code may show while
  * `remainingSeconds` is above 0, which is only after its access log is stored
@@ -14,43 +22,35 @@ const MS_PER_SECOND = 1000;
 export function useAlarmCodeReveal(locationId, isInView) {
   const { clock } = useServices();
   const runController = useRunController();
-  const [countdown, setCountdown] = useState(null);
-  if (countdown && !isInView) {
-    setCountdown(null);
+  const [remainingSeconds, setRemainingSeconds] = useState(0);
+  const isRevealed = remainingSeconds > 0;
+
+  // Resetting during render, not in an effect, commits no frame with the code.
+  if (isRevealed && !isInView) {
+    setRemainingSeconds(0);
   }
 
   useEffect(() => {
-    if (!countdown) {
+    if (!isRevealed) {
       return undefined;
     }
-    const { startMs } = countdown;
-    const timer = clock.setTimeout(
-      () => setCountdown(createCountdown(startMs, clock.now())),
-      MS_PER_SECOND - ((clock.now() - startMs) % MS_PER_SECOND),
-    );
+    const startMs = clock.now();
+    let timer = clock.setTimeout(updateCountdown, MS_PER_SECOND);
+    function updateCountdown() {
+      const elapsedMs = clock.now() - startMs;
+      setRemainingSeconds(getRemainingSeconds(elapsedMs));
+      const delayMs = MS_PER_SECOND - (elapsedMs % MS_PER_SECOND);
+      timer = clock.setTimeout(updateCountdown, delayMs);
+    }
     return () => clock.clearTimeout(timer);
-  }, [clock, countdown]);
+  }, [clock, isRevealed]);
 
   async function reveal() {
     const { errorCode } = await runController(logAlarmCodeReveal(locationId));
     if (!errorCode) {
-      const nowMs = clock.now();
-      setCountdown(createCountdown(nowMs, nowMs));
+      setRemainingSeconds(REVEAL_DURATION_SECONDS);
     }
   }
 
-  return {
-    remainingSeconds: countdown?.remainingSeconds ?? 0,
-    reveal,
-    hide: () => setCountdown(null),
-  };
-}
-
-/** Returns `null` once the time is up, and if the clock was set back. */
-function createCountdown(startMs, nowMs) {
-  const elapsedSeconds = Math.floor((nowMs - startMs) / MS_PER_SECOND);
-  const remainingSeconds = REVEAL_DURATION_SECONDS - elapsedSeconds;
-  return elapsedSeconds >= 0 && remainingSeconds > 0
-    ? { startMs, remainingSeconds }
-    : null;
+  return { remainingSeconds, reveal, hide: () => setRemainingSeconds(0) };
 }
