@@ -22,6 +22,9 @@ const GUARDED_API_USES = {
   uuid: ['crypto'],
   // TextDecoder is only in bytesToUtf8, which ESLint forbids.
   '@noble/ciphers': ['TextDecoder', 'globalThis.crypto'],
+  // Intl.Segmenter is only in the grapheme and word actions, which ESLint
+  // forbids. URL.canParse has a fallback.
+  valibot: ['Intl.Segmenter', 'URL.canParse'],
 
   // The listener middleware only copies the undefined reason into an error.
   '@reduxjs/toolkit': ['signal.reason'],

@@ -85,6 +85,11 @@ const hermesRules = {
       message: "'bytesToUtf8' needs TextDecoder, which Hermes lacks.",
     },
     {
+      selector:
+        'MemberExpression[object.name="v"][property.name=/(graphemes|words)$/i]',
+      message: "'Intl.Segmenter', which this valibot action needs, is absent.",
+    },
+    {
       selector: 'MemberExpression[property.name="absoluteFillObject"]',
       message: "'absoluteFillObject' was removed; use absoluteFill.",
     },
