@@ -1,6 +1,6 @@
 import { getBreakMinutes, isOpenBreak } from '@dropline/domain';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, ListRow, Tag, Text } from '../../components';
+import { Card, Icon, ListRow, Tag, Text, WrappingRow } from '../../components';
 import { spacing } from '../../theme';
 import { formatDate, formatTime } from '../../utils/formatDate';
 import { formatMinutes } from '../../utils/formatNumber';
@@ -56,19 +56,22 @@ function BreakRow({ breakRecord, timeZone, now, shouldShowDates, onEdit }) {
           </View>
         )
       }
-      overline={shouldShowDates && formatDate(date)}
       {...controlProps}
     >
-      <View style={styles.summary}>
+      <WrappingRow
+        trailing={
+          <Text variant="bodyStrong" isTabular>
+            {duration}
+          </Text>
+        }
+      >
+        {shouldShowDates && <Text variant="secondary">{formatDate(date)}</Text>}
         <Text variant="bodyStrong" isTabular>
           {times}
         </Text>
-        <Text variant="bodyStrong" isTabular>
-          {duration}
-        </Text>
-      </View>
-      {isOpen && <Text variant="secondary">In progress</Text>}
-      {editNote && <Text variant="secondary">{editNote}</Text>}
+        {isOpen && <Text variant="secondary">In progress</Text>}
+        {editNote && <Text variant="secondary">{editNote}</Text>}
+      </WrappingRow>
       {isAutoClosed && (
         <Tag
           label="Auto-closed after 12 h"
@@ -82,12 +85,6 @@ function BreakRow({ breakRecord, timeZone, now, shouldShowDates, onEdit }) {
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
   editIcon: { width: EDIT_ICON_SIZE },
-  tag: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  tag: { alignSelf: 'flex-start', marginVertical: spacing.xs },
 });

@@ -1,13 +1,7 @@
-import {
-  MS_PER_MINUTE,
-  getAllowanceLeftMinutes,
-  toTimestamp,
-} from '@dropline/domain';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { RootHeader, Screen, ScreenScrollView } from '../../components';
 import { useManualSync } from '../../hooks/useManualSync';
-import { useNow } from '../../hooks/useNow';
 import {
   selectIsSupervisor,
   selectUser,
@@ -20,6 +14,7 @@ import { EditBreakSheet } from './EditBreakSheet';
 import { LunchCard } from './LunchCard';
 import { ReminderNotice } from './ReminderNotice';
 import { selectBreakDay } from './selectBreakDay';
+import { useAllowanceLeft } from './useAllowanceLeft';
 import { UserPicker } from './UserPicker';
 
 export function BreakScreen() {
@@ -46,18 +41,10 @@ export function BreakScreen() {
 }
 
 function BreakDay({ user, day, isOwn }) {
-  const { openBreak, todayBreaks, earlierBreaks, syncedAt } = day;
+  const { todayBreaks, earlierBreaks, syncedAt } = day;
   const { refreshControl } = useManualSync();
   const [editedBreak, setEditedBreak] = useState(null);
-  // An open break's minutes count from its start, not from the clock's minute.
-  const now = toTimestamp(
-    useNow(MS_PER_MINUTE, openBreak ? Date.parse(openBreak.startAt) : 0),
-  );
-  const minutesLeft = getAllowanceLeftMinutes(
-    user.breakAllowanceMin,
-    todayBreaks,
-    now,
-  );
+  const { minutesLeft, now } = useAllowanceLeft(user, day);
   return (
     <>
       <ScreenScrollView refreshControl={refreshControl}>

@@ -17,7 +17,7 @@ export function LunchCard({ user, day, minutesLeft, now, isOwn }) {
   return (
     <Card style={styles.card}>
       <LunchTimer
-        openBreak={openBreak}
+        day={day}
         allowanceMinutes={user.breakAllowanceMin}
         minutesLeft={minutesLeft}
       />

@@ -13,7 +13,8 @@ const MS_PER_SECOND = 1000;
 const MAX_INNER_FONT_SCALE = 1.15;
 
 /** The only component that renders each second, and only while it shows a lunch. */
-export function LunchTimer({ openBreak, allowanceMinutes, minutesLeft }) {
+export function LunchTimer({ day, allowanceMinutes, minutesLeft }) {
+  const { date, openBreak } = day;
   const isFocused = useIsFocused();
   const isLargeText = useWindowDimensions().fontScale > MAX_INNER_FONT_SCALE;
   const startMs = openBreak ? Date.parse(openBreak.startAt) : 0;
@@ -23,7 +24,10 @@ export function LunchTimer({ openBreak, allowanceMinutes, minutesLeft }) {
   );
   const elapsedMs = openBreak ? Math.max(0, nowMs - startMs) : 0;
   const isOverAllowance = minutesLeft < 0;
-  const usedMinutes = allowanceMinutes - minutesLeft;
+  // `minutesLeft` counts whole minutes, and the ring moves each second.
+  const partialMinute =
+    openBreak?.date === date ? (elapsedMs / MS_PER_MINUTE) % 1 : 0;
+  const usedMinutes = allowanceMinutes - minutesLeft + partialMinute;
 
   const stateTag = <Tag {...(openBreak ? ON_LUNCH_TAG : WORKING_TAG)} />;
   const allowance = (

@@ -1,28 +1,13 @@
-import { getAllowanceLeftMinutes } from '@dropline/domain';
 import { useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { FlatList } from 'react-native-actions-sheet';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  Avatar,
-  HeaderSelect,
-  ListRow,
-  SearchField,
-  Sheet,
-  Tag,
-  Text,
-} from '../../components';
+import { HeaderSelect, SearchField, Sheet, Text } from '../../components';
 import { downloadRecentBreaks } from '../../controllers/breakController';
-import {
-  selectCurrentMinute,
-  selectUser,
-  selectUsersById,
-} from '../../store/selectors';
+import { selectUser, selectUsersById } from '../../store/selectors';
 import { spacing } from '../../theme';
-import { joinParts } from '../../utils/formatText';
 import { createSearchMatcher, toSearchKey } from '../../utils/searchText';
-import { formatAllowanceLeft, ON_LUNCH_TAG } from './breakLabels';
-import { selectBreakDay } from './selectBreakDay';
+import { UserRow } from './UserRow';
 
 /** A fixed height keeps the search field still while the matches change. */
 const LIST_HEIGHT_FRACTION = 0.5;
@@ -112,71 +97,7 @@ function UserList({ query, selectedUserId, onPick }) {
   );
 }
 
-function getTags({ openBreak, todayBreaks, earlierBreaks }) {
-  const breaks = [...todayBreaks, ...earlierBreaks];
-  return [
-    openBreak && ON_LUNCH_TAG,
-    breaks.some(({ isAutoClosed }) => isAutoClosed) && {
-      label: 'Auto-closed',
-      tone: 'danger',
-    },
-    breaks.some(({ note }) => note) && { label: 'Edited', tone: 'neutral' },
-  ].filter(Boolean);
-}
-
-function UserRow({ user, isSelected, onPress }) {
-  const day = useSelector(state => selectBreakDay(state, user));
-  const currentMinute = useSelector(selectCurrentMinute);
-  const minutesLeft = getAllowanceLeftMinutes(
-    user.breakAllowanceMin,
-    day.todayBreaks,
-    currentMinute,
-  );
-  const subtitle = user.active
-    ? formatAllowanceLeft(minutesLeft)
-    : 'Inactive account';
-  const tags = getTags(day);
-  return (
-    <ListRow
-      role="radio"
-      label={joinParts(user.name, subtitle, ...tags.map(({ label }) => label))}
-      aria-checked={isSelected}
-      leading={
-        isSelected ? (
-          <Avatar icon="check" variant="primary" />
-        ) : (
-          <Avatar name={user.name} />
-        )
-      }
-      title={user.name}
-      titleVariant="rowTitle"
-      onPress={onPress}
-    >
-      <View style={styles.details}>
-        <Text
-          variant="secondary"
-          color={minutesLeft < 0 ? 'danger' : 'textSecondary'}
-          style={styles.subtitle}
-        >
-          {subtitle}
-        </Text>
-        {tags.map(tag => (
-          <Tag key={tag.label} {...tag} />
-        ))}
-      </View>
-    </ListRow>
-  );
-}
-
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg },
   noMatch: { paddingVertical: spacing.xl },
-  details: {
-    minHeight: spacing.xl,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
-  subtitle: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { Amount, ListRow, Text } from '../../components';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../theme';
-import { useIsNarrow } from './useIsNarrow';
 
 const AMOUNT_COLUMN_WIDTH = 104;
 
 /** Three columns. A narrow screen has `detail` below `label`, and wraps the amount. */
 export function AmountRow({ label, detail, cents }) {
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowLayout();
   return (
-    <ListRow>
+    <ListRow testID="amount-row" style={styles.listRow}>
       <View style={styles.row}>
         <View style={[styles.texts, !isNarrow && styles.columns]}>
           <Text variant="bodyStrong" isTabular>
@@ -26,6 +26,7 @@ export function AmountRow({ label, detail, cents }) {
 }
 
 const styles = StyleSheet.create({
+  listRow: { minHeight: 44 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

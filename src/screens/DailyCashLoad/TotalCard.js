@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Amount, Card, Text, useAmountVisibility } from '../../components';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
 import { formatInteger } from '../../utils/formatNumber';
 import { useFormatQuantity } from './useFormatQuantity';
-import { useIsNarrow } from './useIsNarrow';
 
 const COIN_UNIT_LABELS = { roll: 'Coin rolls', bag: 'Coin bags' };
 
@@ -14,7 +14,7 @@ function sumQuantities(coins, unit) {
 }
 
 export function TotalCard({ summary }) {
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowLayout();
   const { isMasked } = useAmountVisibility();
   const formatQuantity = useFormatQuantity();
   const coinCounts = Object.entries(COIN_UNIT_LABELS)

@@ -79,7 +79,7 @@ function QueuedWriteRow({ writes }) {
 
 /** An automatic sync leaves the button enabled, so that it can always be pressed. */
 function SyncNowButton() {
-  const { isSyncing, startSync } = useManualSync();
+  const { isSyncing, startSync } = useManualSync({ shouldToastError: false });
   return (
     <Button
       label={isSyncing ? 'Syncing…' : 'Sync now'}

@@ -5,7 +5,6 @@ import {
   Icon,
   IconButton,
   ListRow,
-  Text,
   useConfirm,
 } from '../../components';
 import { removeWrites } from '../../controllers/syncController';
@@ -63,6 +62,8 @@ function UnsavedWriteRow({ writes }) {
   return (
     <ListRow
       leading={<Icon name="alert-circle-outline" color="danger" />}
+      // An unreadable queue entry has no timestamp.
+      overline={lastWrite.updatedAt && formatTimestamp(lastWrite.updatedAt)}
       title={text}
       subtitle={getRejectionMessage(lastWrite.rejectionCode)}
       subtitleColor="danger"
@@ -74,13 +75,6 @@ function UnsavedWriteRow({ writes }) {
           onPress={() => runController(removeWrites(writes))}
         />
       }
-    >
-      {/* An unreadable queue entry has no timestamp. */}
-      {lastWrite.updatedAt && (
-        <Text variant="secondary" isTabular>
-          {formatTimestamp(lastWrite.updatedAt)}
-        </Text>
-      )}
-    </ListRow>
+    />
   );
 }
