@@ -11,6 +11,7 @@ export function createFakeConnection(server) {
     intercept,
     loseNextResponse,
     delayNextResponse,
+    captureNextBody,
     fetch,
   };
 
@@ -38,6 +39,16 @@ export function createFakeConnection(server) {
       return response;
     });
     return deliverResponse;
+  }
+
+  /** Resolves to the JSON body of the next request that matches. */
+  function captureNextBody(pattern) {
+    return new Promise(resolve => {
+      intercept(pattern, (sendRequest, request) => {
+        resolve(request.clone().json());
+        return sendRequest();
+      });
+    });
   }
 
   async function fetch(request) {
