@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { radii, sizes, spacing, useColors } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -21,6 +22,7 @@ export function Banner({
   style,
 }) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? title : null);
   return (
@@ -33,39 +35,41 @@ export function Banner({
       ]}
     >
       {icon && <Icon name={icon} size={20} color={tone} />}
-      <View
-        accessible
-        role={isAlert ? 'alert' : 'status'}
-        aria-live="polite"
-        style={styles.texts}
-      >
-        <View style={styles.titleRow}>
-          <Text variant="label" color={tone} style={styles.title}>
-            {title}
-          </Text>
-          {detail ? (
-            <Text variant="label" color={tone}>
-              {detail}
+      <View style={[styles.body, !isLargeText && styles.bodyRow]}>
+        <View
+          accessible
+          role={isAlert ? 'alert' : 'status'}
+          aria-live="polite"
+          style={[styles.texts, !isLargeText && styles.textsInRow]}
+        >
+          <View style={styles.titleRow}>
+            <Text variant="label" color={tone} style={styles.title}>
+              {title}
+            </Text>
+            {detail ? (
+              <Text variant="label" color={tone}>
+                {detail}
+              </Text>
+            ) : null}
+          </View>
+          {message ? (
+            <Text variant="secondary" color="text">
+              {message}
             </Text>
           ) : null}
         </View>
-        {message ? (
-          <Text variant="secondary" color="text">
-            {message}
-          </Text>
-        ) : null}
+        {action && (
+          <Touchable
+            label={action.accessibilityLabel ?? action.label}
+            onPress={action.onPress}
+            style={[styles.action, isLargeText && styles.actionBelow]}
+          >
+            <Text variant="controlStrong" color={tone} align="center">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
       </View>
-      {action && (
-        <Touchable
-          label={action.accessibilityLabel ?? action.label}
-          onPress={action.onPress}
-          style={styles.action}
-        >
-          <Text variant="controlStrong" color={tone} align="center">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
       {onDismiss && (
         <IconButton
           label={`Dismiss: ${title}`}
@@ -87,7 +91,10 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   withControl: { paddingRight: spacing.xs },
-  texts: { flex: 1, paddingVertical: spacing.md },
+  body: { flex: 1 },
+  bodyRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { paddingVertical: spacing.md },
+  textsInRow: { flex: 1 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -101,5 +108,11 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
     justifyContent: 'center',
+  },
+  actionBelow: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginTop: -spacing.sm,
+    paddingHorizontal: 0,
   },
 });

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { makeStyles, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -7,7 +8,7 @@ import { Touchable } from './Touchable';
 /**
  * One row of a card or sheet: `icon` or `leading`, then the texts and
  * `children`, then `value` and `trailing`. With `onPress` the row is a control,
- * and the remaining props go to `Touchable`.
+ * and the remaining props go to `Touchable`. Large text moves `value` below.
  */
 export function ListRow({
   icon,
@@ -26,6 +27,7 @@ export function ListRow({
   ...props
 }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const Container = onPress ? Touchable : View;
   return (
     <Container
@@ -44,8 +46,13 @@ export function ListRow({
           </Text>
         ) : null}
         {children}
+        {value && isLargeText ? (
+          <Text color="textSecondary" isTabular>
+            {value}
+          </Text>
+        ) : null}
       </View>
-      {value ? (
+      {value && !isLargeText ? (
         <Text
           color="textSecondary"
           align="right"
