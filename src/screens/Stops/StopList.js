@@ -1,9 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from '../../components';
 import { useManualSync } from '../../hooks/useManualSync';
-import { selectFilteredAssignments } from '../../store/selectors';
+import {
+  selectFilteredAssignments,
+  selectStopFilters,
+} from '../../store/selectors';
 import { searchAndFiltersCleared } from '../../store/stopFiltersSlice';
 import { spacing } from '../../theme';
 import { StopRow } from './StopRow';
@@ -20,9 +24,20 @@ function renderItem({ item }) {
 }
 
 export function StopList() {
-  const assignments = useSelector(selectFilteredAssignments);
+  // A keystroke shows at once, and the rows follow in a render that the next one can interrupt.
+  const filters = useDeferredValue(useSelector(selectStopFilters));
+  return <MemoizedFilteredList filters={filters} />;
+}
+
+const MemoizedFilteredList = memo(FilteredList);
+
+function FilteredList({ filters }) {
+  const assignments = useSelector(
+    state => selectFilteredAssignments(state, filters),
+    shallowEqual,
+  );
   const { refreshControl } = useManualSync();
-  const scrollProps = useScrollToCurrentStop(assignments);
+  const scrollProps = useScrollToCurrentStop(assignments, filters);
   return (
     <FlashList
       {...scrollProps}

@@ -55,7 +55,7 @@ export function StopsHeader() {
         <DayProgressBar statuses={hasProgress ? statuses : []} />
         <View style={styles.searchRow}>
           <StopSearchField />
-          <FilterButton />
+          <FilterControl />
         </View>
       </RootHeader>
       <DatePicker
@@ -80,8 +80,7 @@ function StopSearchField() {
   );
 }
 
-function FilterButton() {
-  const filterCount = useSelector(selectActiveFilterCount);
+function FilterControl() {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function openSheet() {
@@ -91,22 +90,29 @@ function FilterButton() {
 
   return (
     <View>
-      <IconButton
-        label={
-          filterCount > 0
-            ? `Filter stops, ${filterCount} selected`
-            : 'Filter stops'
-        }
-        icon="tune-variant"
-        variant="header"
-        badgeCount={filterCount}
-        onPress={openSheet}
-      />
+      <FilterButton onPress={openSheet} />
       <FilterSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       />
     </View>
+  );
+}
+
+function FilterButton({ onPress }) {
+  const filterCount = useSelector(selectActiveFilterCount);
+  return (
+    <IconButton
+      label={
+        filterCount > 0
+          ? `Filter stops, ${filterCount} selected`
+          : 'Filter stops'
+      }
+      icon="tune-variant"
+      variant="header"
+      badgeCount={filterCount}
+      onPress={onPress}
+    />
   );
 }
 

@@ -7,7 +7,6 @@ import {
   selectCurrentAssignmentId,
   selectDayProgress,
   selectScope,
-  selectStopFilters,
 } from '../../store/selectors';
 
 // A third of the way down, which leaves the previous stop in view.
@@ -41,14 +40,13 @@ function useIsOnScreen() {
  * new scope without a current stop, scrolls to the top.
  * Any other update keeps the position. Returns props for `FlashList`.
  */
-export function useScrollToCurrentStop(items) {
+export function useScrollToCurrentStop(items, filters) {
   const listRef = useRef(null);
   const previousRef = useRef(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const isOnScreen = useIsOnScreen();
   const isMotionReduced = useReducedMotion();
   const scope = useSelector(selectScope);
-  const filters = useSelector(selectStopFilters);
   const currentId = useSelector(selectCurrentAssignmentId);
   const { doneCount, stopCount } = useSelector(selectDayProgress);
 

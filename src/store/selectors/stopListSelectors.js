@@ -38,9 +38,9 @@ const selectFilterEntries = createSelector(
     })),
 );
 
-/** The visible stops that match the search and every filter group. */
+/** The visible stops that match the search and every group of `filters`, by default the store's. */
 export const selectFilteredAssignments = createSelector(
-  [selectFilterEntries, selectStopFilters],
+  [selectFilterEntries, (state, filters = selectStopFilters(state)) => filters],
   (entries, { query, groups }) => {
     const matchesQuery = createSearchMatcher(query);
     const activeGroups = Object.keys(groups).filter(
