@@ -1,4 +1,4 @@
-/** Runs `main`. A failure prints one line, and a signal runs the exit handlers. */
+/** Runs `main`. A failure prints its message, and a signal runs the exit handlers. */
 export async function runCommand(main) {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => process.exit(0));
@@ -6,7 +6,9 @@ export async function runCommand(main) {
   try {
     await main();
   } catch (error) {
-    console.error(error.message);
+    console.error(
+      [error.message, error.cause?.message].filter(Boolean).join(': '),
+    );
     process.exit(1);
   }
 }

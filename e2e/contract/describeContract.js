@@ -42,7 +42,7 @@ const realServerTest = serverTest.extend({
 });
 
 const fakeServerTest = baseTest.extend({
-  // eslint-disable-next-line no-empty-pattern -- Vitest reads dependencies from this pattern.
+  // Vitest requires a destructuring pattern, even an empty one.
   async backend({}, provide) {
     const clock = createAdjustableClock();
     const record = createOrganizationRecord(clock);

@@ -37,7 +37,7 @@ export const test = serverTest.extend({
   ],
 
   browser: [
-    // eslint-disable-next-line no-empty-pattern -- Vitest reads dependencies from this pattern.
+    // Vitest requires a destructuring pattern, even an empty one.
     async ({}, provide) => {
       const browser = await launchChromium();
       await provide(browser);

@@ -34,7 +34,7 @@ async function startTestBackend() {
 /** Vitest's `test`, with the real server for each file and an organization for each test. */
 export const test = baseTest.extend({
   backend: [
-    // eslint-disable-next-line no-empty-pattern -- Vitest reads dependencies from this pattern.
+    // Vitest requires a destructuring pattern, even an empty one.
     async ({}, provide) => {
       const backend = await startTestBackend();
       await provide(backend);
