@@ -1,7 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
+import { MS_PER_MINUTE } from '@dropline/domain';
 import { rejectOnAbort } from '../../dev/fakeServer/abortable.js';
 
 const NEVER = new Promise(() => {});
+
+// No network holds a request for as long as an access token lives. A refresh that
+// late would be indistinguishable from a stolen token, and revokes the session.
+const MAX_REQUEST_DELAY_MS = 10 * MS_PER_MINUTE;
 
 function throwNetworkError() {
   throw new TypeError('Network request failed');
@@ -20,7 +25,7 @@ function createServerError(status) {
 
 /**
  * Each fault handles one request. `send()` passes it to the server, and
- * `waitForDelivery()` resolves at the schedule's next `deliverDelayed` step.
+ * `waitForDelivery()` resolves with its delay at the next `deliverDelayed` step.
  */
 const FAULTS = {
   lostRequest: throwNetworkError,
@@ -28,7 +33,10 @@ const FAULTS = {
   errorBeforeCommit: () => createServerError(500),
   errorAfterCommit: ({ send }) => send().then(() => createServerError(503)),
   timeout: ({ send }) => send().then(() => NEVER),
-  delayedRequest: ({ send, waitForDelivery }) => waitForDelivery().then(send),
+  async delayedRequest({ send, waitForDelivery }) {
+    const delayMs = await waitForDelivery();
+    return delayMs <= MAX_REQUEST_DELAY_MS ? send() : throwNetworkError();
+  },
   async delayedResponse({ send, waitForDelivery }) {
     const response = await send();
     await waitForDelivery();
@@ -39,7 +47,7 @@ const FAULTS = {
 export const FAULT_NAMES = Object.keys(FAULTS);
 
 /** Carries every device's requests to the in-process server `app`. */
-export function createFaultyNetwork(app, { shouldDropIdempotencyKey }) {
+export function createFaultyNetwork({ app, clock, shouldDropIdempotencyKey }) {
   const activeRequests = new Set();
   const delayedDeliveries = [];
 
@@ -61,10 +69,14 @@ export function createFaultyNetwork(app, { shouldDropIdempotencyKey }) {
     return response;
   }
 
+  async function waitForDelivery() {
+    const startMs = clock.now();
+    await new Promise(resolve => delayedDeliveries.push(resolve));
+    return clock.now() - startMs;
+  }
+
   function fetch(request, faultName) {
     const send = () => trackRequest(request);
-    const waitForDelivery = () =>
-      new Promise(resolve => delayedDeliveries.push(resolve));
     const handleRequest = async () =>
       faultName ? FAULTS[faultName]({ send, waitForDelivery }) : send();
     return rejectOnAbort(handleRequest(), request.signal);

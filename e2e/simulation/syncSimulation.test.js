@@ -45,6 +45,8 @@ test(
     await fc.assert(defineProperty({ shouldDropIdempotencyKey: false }), {
       numRuns: SCHEDULE_COUNT,
       seed: SEED,
+      // Shrinking a failed schedule takes many minutes.
+      endOnFailure: true,
     });
   },
 );

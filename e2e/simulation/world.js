@@ -77,7 +77,7 @@ export function createWorldFactory({ config, db }) {
       contacts: [createContact()],
     });
 
-    const network = createFaultyNetwork(app, networkOptions);
+    const network = createFaultyNetwork({ app, clock, ...networkOptions });
     const devices = USER_IDS.map(userId =>
       createSimulatedDevice({
         userId,
