@@ -34,7 +34,7 @@ export function Card({
             role="heading"
             variant="rowTitle"
             color={tone}
-            style={styles.title}
+            style={[styles.title, isList && styles.listTitle]}
           >
             {title}
           </Text>
@@ -58,4 +58,5 @@ const useStyles = makeStyles(({ colors }) => ({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   listTitleRow: { minHeight: 48 },
   title: { flex: 1 },
+  listTitle: { paddingVertical: spacing.sm },
 }));

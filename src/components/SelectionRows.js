@@ -14,6 +14,7 @@ export function Checkbox({
   label,
   isChecked,
   hasError = false,
+  isDisabled = false,
   onChange,
   children,
   ...rowProps
@@ -24,7 +25,14 @@ export function Checkbox({
       label={label}
       title={children ? undefined : label}
       aria-checked={isChecked}
-      leading={<CheckboxMark isChecked={isChecked} hasError={hasError} />}
+      leading={
+        <CheckboxMark
+          isChecked={isChecked}
+          hasError={hasError}
+          isDisabled={isDisabled}
+        />
+      }
+      isDisabled={isDisabled}
       onPress={() => onChange(!isChecked)}
       {...rowProps}
     >
@@ -33,7 +41,7 @@ export function Checkbox({
   );
 }
 
-function CheckboxMark({ isChecked, hasError }) {
+function CheckboxMark({ isChecked, hasError, isDisabled }) {
   const styles = useStyles();
   const fillStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isChecked ? 1 : 0, { duration: ANIMATION_DURATION_MS }),
@@ -41,7 +49,11 @@ function CheckboxMark({ isChecked, hasError }) {
   return (
     <View style={styles.checkbox}>
       <View
-        style={[styles.checkboxOutline, hasError && styles.checkboxError]}
+        style={[
+          styles.checkboxOutline,
+          hasError && styles.checkboxError,
+          isDisabled && styles.checkboxDisabled,
+        ]}
       />
       <Animated.View style={[styles.checkboxFill, fillStyle]}>
         <Icon name="check-bold" size={18} color="onPrimary" />
@@ -113,6 +125,10 @@ const useStyles = makeStyles(({ colors }) => {
       borderColor: colors.textSecondary,
     },
     checkboxError: { borderColor: colors.danger },
+    checkboxDisabled: {
+      borderColor: colors.border,
+      backgroundColor: colors.neutralTint,
+    },
     checkboxFill: {
       ...checkboxLayer,
       backgroundColor: colors.success,
