@@ -17,6 +17,7 @@ import { createBreakRoutes } from './routes/breaks/routes.js';
 import { createContactRoutes } from './routes/contacts/routes.js';
 import { createDocsRoutes } from './routes/docs/routes.js';
 import { createHealthRoutes } from './routes/health/routes.js';
+import { createOptimizeRoutes } from './routes/optimize/routes.js';
 import { createSyncRoutes } from './routes/sync/routes.js';
 import { createAlarmCodeCipher } from './utils/alarmCodeCipher.js';
 
@@ -41,6 +42,7 @@ export function createApp({ config, db, clock, logger }) {
   app.route('/auth', createAuthRoutes(dependencies));
   app.route('/sync', createSyncRoutes(dependencies));
   app.route('/assignments', createAssignmentRoutes(dependencies));
+  app.route('/optimize', createOptimizeRoutes(dependencies));
   app.route('/contacts', createContactRoutes(dependencies));
   app.route('/breaks', createBreakRoutes(dependencies));
   app.route('/access-logs', createAccessLogRoutes(dependencies));

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { isRoutingGraph } from './optimizer/travel/routingGraph.js';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'silent'];
@@ -70,6 +71,12 @@ const serverVariables = {
       v.array(urlSchema),
     ),
     'com.dropline.app:/oauth/callback',
+  ),
+  ROUTING_GRAPH_DIRECTORY: v.optional(
+    v.pipe(
+      v.string(),
+      v.check(isRoutingGraph, 'must be the output of build-routing-graph'),
+    ),
   ),
   TRUSTED_PROXY_COUNT: defineInteger({ min: 0, max: 10, defaultValue: 0 }),
   RATE_LIMIT_PER_CALLER: defineInteger({

@@ -3,6 +3,7 @@ import { migrateDatabase } from '../db/migrate.js';
 import { addApiKeyCommands } from './apiKeyCommands.js';
 import { createDatabaseAction, describeCommandError } from './helpers.js';
 import { addOrganizationCommands } from './organizationCommands.js';
+import { addRoutingGraphCommands } from './routingGraphCommands.js';
 
 const program = new Command('dropline').description(
   'Administers the Dropline database at DATABASE_URL.',
@@ -19,6 +20,7 @@ program
   );
 addOrganizationCommands(program);
 addApiKeyCommands(program);
+addRoutingGraphCommands(program);
 
 try {
   await program.parseAsync();

@@ -39,6 +39,10 @@ export const API_ERRORS = {
     message: 'Too many requests. Retry after the time in Retry-After.',
   },
   internal_error: { status: 500, message: 'The server failed unexpectedly.' },
+  optimizer_busy: {
+    status: 503,
+    message: 'The optimizer has too many requests. Retry later.',
+  },
   database_unavailable: {
     status: 503,
     message: 'The database is unavailable. Retry later.',

@@ -52,7 +52,7 @@ const ERROR_RESPONSES = {
   500: { name: 'InternalError', description: 'An unexpected failure.' },
   503: {
     name: 'ServiceUnavailable',
-    description: 'The database is unavailable.',
+    description: 'The database is unavailable, or the optimizer is busy.',
   },
 };
 

@@ -12,10 +12,17 @@ export function findTimeZoneName(name) {
   return TIME_ZONE_NAMES.get(name.toLowerCase()) ?? null;
 }
 
+/** Returns `YYYY-MM-DDTHH:mm` on the wall clock of `timeZone`. */
+export function toLocalDateTime(timestamp, timeZone) {
+  return moment.tz(Date.parse(timestamp), timeZone).format('YYYY-MM-DDTHH:mm');
+}
+
+export function fromLocalDateTime(localDateTime, timeZone) {
+  return moment.tz(localDateTime, timeZone).toISOString();
+}
+
 /** Returns the working date of `timestamp` for an account. */
 export function getAccountWorkDate({ user, organization }, timestamp) {
-  const localDateTime = moment
-    .tz(Date.parse(timestamp), user.timeZone)
-    .format('YYYY-MM-DDTHH:mm');
+  const localDateTime = toLocalDateTime(timestamp, user.timeZone);
   return getWorkDate(localDateTime, organization.dayStartTime);
 }
