@@ -2,7 +2,13 @@ import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
-import { makeStyles, radii, spacing, useColors } from '../theme';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  makeStyles,
+  radii,
+  spacing,
+  useColors,
+} from '../theme';
 import { OverlayHost } from './OverlayProvider';
 import { Text } from './Text';
 
@@ -85,10 +91,21 @@ function SheetContent({
     <>
       <View style={styles.titleRow}>
         <View style={styles.titles}>
-          <Text role="heading" variant="heading">
+          <Text
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {title}
           </Text>
-          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+          {subtitle ? (
+            <Text
+              variant="secondary"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
+              {subtitle}
+            </Text>
+          ) : null}
         </View>
         {accessory}
       </View>
