@@ -10,7 +10,7 @@ import {
   useColors,
 } from '../theme';
 import { OverlayHost } from './OverlayProvider';
-import { Text } from './Text';
+import { CompactTextScope, Text } from './Text';
 
 const BACKDROP_OPACITY = 0.55;
 
@@ -90,7 +90,7 @@ function SheetContent({
   return (
     <>
       <View style={styles.titleRow}>
-        <View style={styles.titles}>
+        <View style={styles.titles}><CompactTextScope>
           <Text
             role="heading"
             variant="heading"

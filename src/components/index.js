@@ -27,6 +27,7 @@ export { Checkbox, Radio, Switch } from './SelectionRows';
 export { SequenceBadge } from './SequenceBadge';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
+export { StopsEmptyState } from './StopsEmptyState';
 export { StatusChip, Tag } from './Tag';
 export { CompactTextScope, Text } from './Text';
 export { TextField } from './TextField';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Screen } from '../../components';
+import { Screen, StopsEmptyState } from '../../components';
 import {
   selectDateLoadState,
   selectDayCollectorId,
@@ -9,7 +9,6 @@ import {
   selectVisibleAssignments,
 } from '../../store/selectors';
 import { useColors } from '../../theme';
-import { StopsEmptyState } from '../Stops/StopsEmptyState';
 import { CollectorDrawer } from './CollectorDrawer';
 import { OrderDrawer } from './OrderDrawer';
 import { PinCard } from './PinCard';

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { Screen } from '../../components';
+import { Screen, StopsEmptyState } from '../../components';
 import {
   selectDateLoadState,
   selectDayProgress,
@@ -8,7 +8,6 @@ import {
 import { StopList } from './StopList';
 import { StopListSkeleton } from './StopListSkeleton';
 import { StopsBanners } from './StopsBanners';
-import { StopsEmptyState } from './StopsEmptyState';
 import { StopsHeader } from './StopsHeader';
 
 export function StopsScreen() {

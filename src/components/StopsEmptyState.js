@@ -1,8 +1,9 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { EmptyState, ScreenScrollView } from '../../components';
-import { openDate } from '../../controllers/syncController';
-import { useManualSync } from '../../hooks/useManualSync';
-import { selectSelectedDate, selectToday } from '../../store/selectors';
+import { openDate } from '../controllers/syncController';
+import { useManualSync } from '../hooks/useManualSync';
+import { selectSelectedDate, selectToday } from '../store/selectors';
+import { EmptyState } from './EmptyState';
+import { ScreenScrollView } from './Screen';
 
 const CONTENT_BY_LOAD_STATE = {
   ready: {
