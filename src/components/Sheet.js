@@ -10,7 +10,7 @@ import {
   useColors,
 } from '../theme';
 import { OverlayHost } from './OverlayProvider';
-import { CompactTextScope, Text } from './Text';
+import { Text } from './Text';
 
 const BACKDROP_OPACITY = 0.55;
 
@@ -90,7 +90,7 @@ function SheetContent({
   return (
     <>
       <View style={styles.titleRow}>
-        <View style={styles.titles}><CompactTextScope>
+        <View style={styles.titles}>
           <Text
             role="heading"
             variant="heading"
