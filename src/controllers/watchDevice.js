@@ -34,6 +34,8 @@ export function watchDevice(
   { dispatch, getState },
   { clock, network, appState },
 ) {
+  let wasInBackground = false;
+
   function getDelayToNextMinuteMs() {
     return (
       MS_PER_MINUTE -
@@ -60,17 +62,21 @@ export function watchDevice(
     dispatch(isOnline ? syncNow() : connectionChanged({ isOffline: true }));
   }
 
+  /** A sheet or a system prompt makes the app inactive, which calls for no sync. */
   function handleAppStateChange(nextAppState) {
     dispatch(deviceTimeRead(clock.now()));
     dispatch(appStateChanged(nextAppState));
-    if (nextAppState === 'active') {
-      dispatch(refreshNotificationPermission());
-      dispatch(
-        selectSession(getState()).status === 'launch_failed'
-          ? launch()
-          : syncNow(),
-      );
+    if (nextAppState !== 'active') {
+      wasInBackground ||= nextAppState === 'background';
+      return;
     }
+    dispatch(refreshNotificationPermission());
+    if (selectSession(getState()).status === 'launch_failed') {
+      dispatch(launch());
+    } else if (wasInBackground) {
+      dispatch(syncNow());
+    }
+    wasInBackground = false;
   }
 
   dispatch(deviceTimeRead(clock.now()));

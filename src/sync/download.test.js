@@ -42,6 +42,7 @@ beforeEach(async () => {
 
 /** Moves every clock without running the timers in between, like a suspended app. */
 async function resumeAfter(durationMs) {
+  await device.setAppState('background');
   jest.setSystemTime(Date.now() + durationMs);
   await device.setAppState('active');
 }
@@ -49,7 +50,7 @@ async function resumeAfter(durationMs) {
 describe('when the app syncs', () => {
   const triggers = {
     'on reconnect': () => device.goOnline(),
-    'on foreground': () => device.setAppState('active'),
+    'on foreground': () => resumeAfter(0),
     'after 60 s': () => advanceTime(MINUTE_MS),
     'after a write': () => device.run(startAssignment('stop-1')),
   };
@@ -59,6 +60,14 @@ describe('when the app syncs', () => {
     await triggers[triggerName]();
 
     expect(device.select(selectVisibleAssignments)).toHaveLength(2);
+  });
+
+  test('does not download when a sheet or a system prompt closes', async () => {
+    server.deleteAssignment('stop-3');
+    await device.setAppState('inactive');
+    await device.setAppState('active');
+
+    expect(device.select(selectVisibleAssignments)).toHaveLength(3);
   });
 
   test('does not poll in the background', async () => {
