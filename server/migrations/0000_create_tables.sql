@@ -25,7 +25,7 @@ CREATE TABLE "assignments" (
 	"cash_load_version" integer NOT NULL,
 	"exported_sequence" integer NOT NULL,
 	"exported_collector_id" text NOT NULL,
-	CONSTRAINT "assignments_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "assignments_id_org_id_pk" PRIMARY KEY("id","org_id"),
 	CONSTRAINT "assignments_skipped_has_reason" CHECK ("assignments"."status" <> 'skipped' or "assignments"."skip_reason" is not null),
 	CONSTRAINT "assignments_completed_has_time" CHECK ("assignments"."status" <> 'completed' or "assignments"."completed_at" is not null)
 );
@@ -44,7 +44,7 @@ CREATE TABLE "cash_load_lines" (
 	"swap" boolean NOT NULL,
 	"done" boolean NOT NULL,
 	"changed_in_version" integer NOT NULL,
-	CONSTRAINT "cash_load_lines_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "cash_load_lines_id_org_id_pk" PRIMARY KEY("id","org_id"),
 	CONSTRAINT "cash_load_lines_not_negative" CHECK (least("cash_load_lines"."denomination", "cash_load_lines"."quantity", "cash_load_lines"."value_cents") >= 0),
 	CONSTRAINT "cash_load_lines_cassette_value" CHECK ("cash_load_lines"."kind" <> 'cassette' or "cash_load_lines"."value_cents" = "cash_load_lines"."denomination"::bigint * "cash_load_lines"."quantity")
 );
@@ -99,7 +99,7 @@ CREATE TABLE "access_logs" (
 	"user_id" text NOT NULL,
 	"location_id" text NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "access_logs_org_id_id_pk" PRIMARY KEY("org_id","id")
+	CONSTRAINT "access_logs_id_org_id_pk" PRIMARY KEY("id","org_id")
 );
 --> statement-breakpoint
 CREATE TABLE "events" (
@@ -135,7 +135,7 @@ CREATE TABLE "rejected_writes" (
 	"discrepancy_note" text,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"received_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "rejected_writes_org_id_id_pk" PRIMARY KEY("org_id","id")
+	CONSTRAINT "rejected_writes_id_org_id_pk" PRIMARY KEY("id","org_id")
 );
 --> statement-breakpoint
 CREATE TABLE "contacts" (
@@ -151,7 +151,7 @@ CREATE TABLE "contacts" (
 	"updated_by" text,
 	"deleted_at" timestamp (3) with time zone,
 	"exported_hash" text,
-	CONSTRAINT "contacts_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "contacts_id_org_id_pk" PRIMARY KEY("id","org_id"),
 	CONSTRAINT "contacts_phone_or_email" CHECK ("contacts"."phone" is not null or "contacts"."email" is not null)
 );
 --> statement-breakpoint
@@ -163,7 +163,7 @@ CREATE TABLE "equipment" (
 	"make_model" text,
 	"serial" text,
 	"asset_tag" text,
-	CONSTRAINT "equipment_org_id_id_pk" PRIMARY KEY("org_id","id")
+	CONSTRAINT "equipment_id_org_id_pk" PRIMARY KEY("id","org_id")
 );
 --> statement-breakpoint
 CREATE TABLE "locations" (
@@ -182,7 +182,7 @@ CREATE TABLE "locations" (
 	"time_zone" text,
 	"service_duration_minutes" integer NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "locations_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "locations_id_org_id_pk" PRIMARY KEY("id","org_id"),
 	CONSTRAINT "locations_coordinates_in_range" CHECK (abs("locations"."lat") <= 90 and abs("locations"."lng") <= 180)
 );
 --> statement-breakpoint
@@ -203,7 +203,7 @@ CREATE TABLE "breaks" (
 	"note" text,
 	"is_auto_closed" boolean NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "breaks_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "breaks_id_org_id_pk" PRIMARY KEY("id","org_id"),
 	CONSTRAINT "breaks_end_after_start" CHECK ("breaks"."end_at" >= "breaks"."start_at")
 );
 --> statement-breakpoint
@@ -247,17 +247,17 @@ ALTER TABLE "locations" ADD CONSTRAINT "locations_route" FOREIGN KEY ("org_id","
 ALTER TABLE "routes" ADD CONSTRAINT "routes_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "breaks" ADD CONSTRAINT "breaks_user" FOREIGN KEY ("org_id","user_id") REFERENCES "public"."users"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "assignments_by_date" ON "assignments" USING btree ("org_id","date","collector_id");--> statement-breakpoint
-CREATE INDEX "assignments_by_location" ON "assignments" USING btree ("org_id","location_id","collector_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "assignments_one_in_progress_per_collector" ON "assignments" USING btree ("org_id","collector_id") WHERE "assignments"."status" = 'in_progress';--> statement-breakpoint
-CREATE INDEX "cash_load_lines_by_assignment" ON "cash_load_lines" USING btree ("org_id","assignment_id");--> statement-breakpoint
+CREATE INDEX "assignments_by_date" ON "assignments" USING btree ("date","org_id","collector_id");--> statement-breakpoint
+CREATE INDEX "assignments_by_location" ON "assignments" USING btree ("location_id","org_id","collector_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "assignments_one_in_progress_per_collector" ON "assignments" USING btree ("collector_id","org_id") WHERE "assignments"."status" = 'in_progress';--> statement-breakpoint
+CREATE INDEX "cash_load_lines_by_assignment" ON "cash_load_lines" USING btree ("assignment_id","org_id");--> statement-breakpoint
 CREATE INDEX "session_tokens_by_session" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "session_tokens_by_age" ON "session_tokens" USING btree ("issued_at");--> statement-breakpoint
-CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("org_id","user_id");--> statement-breakpoint
+CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id","org_id");--> statement-breakpoint
 CREATE INDEX "idempotency_records_by_age" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
-CREATE INDEX "rejected_writes_by_assignment" ON "rejected_writes" USING btree ("org_id","assignment_id");--> statement-breakpoint
-CREATE INDEX "contacts_by_location" ON "contacts" USING btree ("org_id","location_id");--> statement-breakpoint
-CREATE INDEX "equipment_by_location" ON "equipment" USING btree ("org_id","location_id");--> statement-breakpoint
-CREATE INDEX "breaks_by_date" ON "breaks" USING btree ("org_id","date","user_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "breaks_one_open_per_user" ON "breaks" USING btree ("org_id","user_id") WHERE "breaks"."end_at" is null;--> statement-breakpoint
+CREATE INDEX "rejected_writes_by_assignment" ON "rejected_writes" USING btree ("assignment_id","org_id");--> statement-breakpoint
+CREATE INDEX "contacts_by_location" ON "contacts" USING btree ("location_id","org_id");--> statement-breakpoint
+CREATE INDEX "equipment_by_location" ON "equipment" USING btree ("location_id","org_id");--> statement-breakpoint
+CREATE INDEX "breaks_by_date" ON "breaks" USING btree ("date","org_id","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "breaks_one_open_per_user" ON "breaks" USING btree ("user_id","org_id") WHERE "breaks"."end_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "users_active_sso_subject" ON "users" USING btree (lower("sso_subject")) WHERE "users"."active";

@@ -22,6 +22,9 @@ export function createDatabase({ databaseUrl, databasePoolSize }, logger) {
     max: databasePoolSize,
     application_name: 'dropline',
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+    // Compiling a large day's sync query takes longer than running it.
+    options: '-c jit=off',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });

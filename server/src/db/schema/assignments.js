@@ -58,14 +58,14 @@ export const assignments = pgTable(
     defineReference('assignments_collector', table, table.collectorId, users),
     defineReference('assignments_route', table, table.routeId, routes),
     defineReference('assignments_updated_by', table, table.updatedBy, users),
-    index('assignments_by_date').on(table.orgId, table.date, table.collectorId),
+    index('assignments_by_date').on(table.date, table.orgId, table.collectorId),
     index('assignments_by_location').on(
-      table.orgId,
       table.locationId,
+      table.orgId,
       table.collectorId,
     ),
     uniqueIndex('assignments_one_in_progress_per_collector')
-      .on(table.orgId, table.collectorId)
+      .on(table.collectorId, table.orgId)
       .where(sql`${table.status} = 'in_progress'`),
     check(
       'assignments_skipped_has_reason',
@@ -103,7 +103,7 @@ export const cashLoadLines = pgTable(
       table.assignmentId,
       assignments,
     ).onDelete('cascade'),
-    index('cash_load_lines_by_assignment').on(table.orgId, table.assignmentId),
+    index('cash_load_lines_by_assignment').on(table.assignmentId, table.orgId),
     check(
       'cash_load_lines_not_negative',
       sql`least(${table.denomination}, ${table.quantity}, ${table.valueCents}) >= 0`,

@@ -44,7 +44,7 @@ export const sessions = pgTable(
   },
   table => [
     defineReference('sessions_user', table, table.userId, users),
-    index('sessions_by_user').on(table.orgId, table.userId),
+    index('sessions_by_user').on(table.userId, table.orgId),
   ],
 );
 

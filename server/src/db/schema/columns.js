@@ -9,8 +9,17 @@ export const isoTimestamp = customType({
   fromDriver: value => parseTimestamp(value).toISOString(),
 });
 
-/** Ids are unique within an organization. */
+/**
+ * Ids are unique within an organization. No index of such a table starts with
+ * `orgId`: without fresh statistics the planner rates it equal to the exact
+ * index, and then scans the whole organization for every lookup.
+ */
 export function definePrimaryKey(table) {
+  return primaryKey({ columns: [table.id, table.orgId] });
+}
+
+/** The key of a table that is read by organization and has no other such index. */
+export function defineOrgFirstPrimaryKey(table) {
   return primaryKey({ columns: [table.orgId, table.id] });
 }
 

@@ -8,7 +8,12 @@ import {
   text,
 } from 'drizzle-orm/pg-core';
 import { assignmentStatus } from './assignments.js';
-import { definePrimaryKey, defineReference, isoTimestamp } from './columns.js';
+import {
+  defineOrgFirstPrimaryKey,
+  definePrimaryKey,
+  defineReference,
+  isoTimestamp,
+} from './columns.js';
 import { locations } from './locations.js';
 import { defineOrgIdColumn, users } from './organizations.js';
 
@@ -46,7 +51,7 @@ export const rejectedWrites = pgTable(
   table => [
     definePrimaryKey(table),
     defineReference('rejected_writes_user', table, table.userId, users),
-    index('rejected_writes_by_assignment').on(table.orgId, table.assignmentId),
+    index('rejected_writes_by_assignment').on(table.assignmentId, table.orgId),
   ],
 );
 
@@ -61,7 +66,7 @@ export const events = pgTable(
     receivedAt: isoTimestamp().notNull(),
     record: json().notNull(),
   },
-  table => [definePrimaryKey(table)],
+  table => [defineOrgFirstPrimaryKey(table)],
 );
 
 export const idempotencyRecords = pgTable(

@@ -14,7 +14,12 @@ import {
   pgTable,
   text,
 } from 'drizzle-orm/pg-core';
-import { definePrimaryKey, defineReference, isoTimestamp } from './columns.js';
+import {
+  defineOrgFirstPrimaryKey,
+  definePrimaryKey,
+  defineReference,
+  isoTimestamp,
+} from './columns.js';
 import { defineOrgIdColumn, users } from './organizations.js';
 
 export const accountType = pgEnum('account_type', ACCOUNT_TYPES);
@@ -28,7 +33,7 @@ export const routes = pgTable(
     id: text().notNull(),
     name: text().notNull(),
   },
-  table => [definePrimaryKey(table)],
+  table => [defineOrgFirstPrimaryKey(table)],
 );
 
 export const locations = pgTable(
@@ -74,7 +79,7 @@ export const equipment = pgTable(
   table => [
     definePrimaryKey(table),
     defineReference('equipment_location', table, table.locationId, locations),
-    index('equipment_by_location').on(table.orgId, table.locationId),
+    index('equipment_by_location').on(table.locationId, table.orgId),
   ],
 );
 
@@ -100,7 +105,7 @@ export const contacts = pgTable(
     definePrimaryKey(table),
     defineReference('contacts_location', table, table.locationId, locations),
     defineReference('contacts_updated_by', table, table.updatedBy, users),
-    index('contacts_by_location').on(table.orgId, table.locationId),
+    index('contacts_by_location').on(table.locationId, table.orgId),
     check(
       'contacts_phone_or_email',
       sql`${table.phone} is not null or ${table.email} is not null`,

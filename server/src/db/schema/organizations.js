@@ -11,7 +11,12 @@ import {
   text,
   uniqueIndex,
 } from 'drizzle-orm/pg-core';
-import { definePrimaryKey, defineReference, isoTimestamp } from './columns.js';
+import {
+  defineOrgFirstPrimaryKey,
+  definePrimaryKey,
+  defineReference,
+  isoTimestamp,
+} from './columns.js';
 
 // `other` is for staff whom the back office lists but who may not use the app.
 export const userRole = pgEnum('user_role', [...USER_ROLES, 'other']);
@@ -43,7 +48,7 @@ export const users = pgTable(
     lastSeenAt: isoTimestamp(),
   },
   table => [
-    definePrimaryKey(table),
+    defineOrgFirstPrimaryKey(table),
     // Sign-in names no organization, so a subject is unique across all of them.
     uniqueIndex('users_active_sso_subject')
       .on(sql`lower(${table.ssoSubject})`)
@@ -67,9 +72,9 @@ export const breaks = pgTable(
   table => [
     definePrimaryKey(table),
     defineReference('breaks_user', table, table.userId, users),
-    index('breaks_by_date').on(table.orgId, table.date, table.userId),
+    index('breaks_by_date').on(table.date, table.orgId, table.userId),
     uniqueIndex('breaks_one_open_per_user')
-      .on(table.orgId, table.userId)
+      .on(table.userId, table.orgId)
       .where(sql`${table.endAt} is null`),
     check('breaks_end_after_start', sql`${table.endAt} >= ${table.startAt}`),
   ],
