@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
+import { lockBackOfficeWrites } from '../src/db/locks.js';
 import {
   createAssignment,
   createAssignments,
@@ -132,6 +133,22 @@ it('serves a user whose row a batch has locked', async () => {
   await batch.commit();
 
   expect(response.status).toBe(201);
+});
+
+it('serves the crews while more batches wait than the pool has connections', async () => {
+  const lock = await openTransaction(server.db, tx =>
+    lockBackOfficeWrites(tx, server.orgId),
+  );
+  const batches = Array.from({ length: 20 }, () =>
+    server.backOffice.putRecords({}),
+  );
+  await waitUntilBlocked(server.db);
+
+  const response = await server.collector.get(`/sync?date=${TODAY}`);
+  await lock.commit();
+  await Promise.all(batches);
+
+  expect(response.status).toBe(200);
 });
 
 it('has no deadlock between reorders, reassignments, batches and the feed', async () => {

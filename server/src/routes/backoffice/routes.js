@@ -2,6 +2,7 @@ import { Hono } from 'hono';
 import * as v from 'valibot';
 import { runTransaction } from '../../db/database.js';
 import { sendCompressedJson } from '../../http/compression.js';
+import { ApiError } from '../../http/errors.js';
 import { describeOperation } from '../../http/openapi.js';
 import {
   describeJsonBody,
@@ -21,10 +22,11 @@ import {
 } from '../../schemas/records.js';
 import { readEvents } from '../../writes/events.js';
 import { listAssignmentsByDate } from '../assignments/queries.js';
-import { DELETABLE_COLLECTIONS, deleteRecord } from './deleteRecord.js';
+import { DELETABLE_COLLECTIONS } from './deletes.js';
 import { importBatch } from './import/importBatch.js';
 import { parseBatch } from './import/parseBatch.js';
 import { batchResultSchema, batchSchema } from './import/schemas.js';
+import { createWriteQueue } from './writeQueue.js';
 
 const MAX_BATCH_BYTES = 20 * 1024 * 1024;
 const MAX_EVENT_PAGE_SIZE = 1000;
@@ -63,6 +65,7 @@ function describeBackOfficeOperation(operation) {
 }
 
 export function createBackOfficeRoutes({ db, alarmCodeCipher, requireApiKey }) {
+  const runWrite = createWriteQueue(db);
   const routes = new Hono().use(requireApiKey);
 
   routes.put(
@@ -83,8 +86,9 @@ export function createBackOfficeRoutes({ db, alarmCodeCipher, requireApiKey }) {
     async c => {
       const { orgId, now } = c.var;
       const batch = await parseBatch(await readJsonObject(c, MAX_BATCH_BYTES));
+      const context = { orgId, now, alarmCodeCipher };
       return c.json(
-        await importBatch(db, batch, { orgId, now, alarmCodeCipher }),
+        await runWrite(orgId, tx => importBatch(tx, batch, context)),
       );
     },
   );
@@ -145,11 +149,13 @@ export function createBackOfficeRoutes({ db, alarmCodeCipher, requireApiKey }) {
       validateParams(idParamSchema),
       async c => {
         const { orgId, now } = c.var;
-        await deleteRecord(db, deleteRow, {
-          orgId,
-          now,
-          id: c.req.valid('param').id,
-        });
+        const { id } = c.req.valid('param');
+        const { rowCount } = await runWrite(orgId, tx =>
+          deleteRow(tx, { orgId, id, now }),
+        );
+        if (rowCount === 0) {
+          throw new ApiError('not_found');
+        }
         return c.body(null, 204);
       },
     );

@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { hasKey, runTransaction } from '../../db/database.js';
-import { lockBackOfficeWrites } from '../../db/locks.js';
+import { hasKey } from '../../db/database.js';
 import { assignments, contacts, equipment } from '../../db/schema/index.js';
 import { ApiError } from '../../http/errors.js';
 import { lockAssignment } from '../assignments/queries.js';
@@ -47,14 +46,3 @@ export const DELETABLE_COLLECTIONS = [
     errorStatuses: [404],
   },
 ];
-
-/** Runs a collection's `deleteRow` for `{ orgId, id, now }`, or throws a 404. */
-export async function deleteRecord(db, deleteRow, target) {
-  const { rowCount } = await runTransaction(db, async tx => {
-    await lockBackOfficeWrites(tx, target.orgId);
-    return deleteRow(tx, target);
-  });
-  if (rowCount === 0) {
-    throw new ApiError('not_found');
-  }
-}
