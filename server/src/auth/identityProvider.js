@@ -8,7 +8,7 @@ function discoverProvider(config) {
     issuerUrl,
     config.oidcClientId,
     undefined,
-    oidc.ClientSecretBasic(config.oidcClientSecret),
+    oidc.ClientSecretPost(config.oidcClientSecret),
     {
       timeout: REQUEST_TIMEOUT_SECONDS,
       // The configuration accepts http only for a loopback host.
