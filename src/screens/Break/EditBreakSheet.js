@@ -1,5 +1,5 @@
 import { MAX_NOTE_LENGTH } from '@dropline/domain';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   ButtonRow,
@@ -20,6 +20,14 @@ export function EditBreakSheet({ breakRecord, onClose }) {
   const confirm = useConfirm();
   const form = useBreakForm(breakRecord);
   const [pickedField, setPickedField] = useState(null);
+  const noteInputRef = useRef(null);
+
+  // With large text the note can be out of view; focus scrolls to it.
+  useEffect(() => {
+    if (form.errors.note) {
+      noteInputRef.current?.focus();
+    }
+  }, [form.errors.note]);
 
   function close() {
     onClose();
@@ -99,6 +107,7 @@ export function EditBreakSheet({ breakRecord, onClose }) {
         )}
       </View>
       <TextField
+        ref={noteInputRef}
         label="Note (required)"
         placeholder="Why are you changing it?"
         value={form.values.note}

@@ -8,7 +8,11 @@ import {
   selectLunchReminderState,
 } from '../../store/selectors';
 import { spacing } from '../../theme';
-import { formatTime, formatTimestamp } from '../../utils/formatDate';
+import {
+  formatDate,
+  formatTime,
+  formatTimestamp,
+} from '../../utils/formatDate';
 import { joinParts } from '../../utils/formatText';
 import { LunchTimer } from './LunchTimer';
 
@@ -24,16 +28,20 @@ export function LunchCard({ user, day, minutesLeft, now, isOwn }) {
       {isOwn ? (
         <>
           <LunchButton isOnLunch={Boolean(openBreak)} />
-          <ReminderLine now={now} timeZone={user.timeZone} />
+          {openBreak && openBreak.date !== date ? (
+            <Caption>{`This break counts toward ${formatDate(openBreak.date)}.`}</Caption>
+          ) : (
+            <ReminderLine now={now} timeZone={user.timeZone} />
+          )}
         </>
       ) : (
-        <Text variant="secondary" align="center">
+        <Caption>
           {joinParts(
             'View only',
             syncedAt &&
               `synced at ${formatTimestamp(syncedAt, user.timeZone, date)}`,
           )}
-        </Text>
+        </Caption>
       )}
     </Card>
   );
@@ -68,10 +76,18 @@ function ReminderLine({ now, timeZone }) {
     return null;
   }
   return (
-    <Text variant="secondary" align="center">
+    <Caption>
       {allowanceEndAt > now
         ? describeReminder(reminderState, formatTime(allowanceEndAt, timeZone))
         : 'Your allowance is used up.'}
+    </Caption>
+  );
+}
+
+function Caption({ children }) {
+  return (
+    <Text variant="secondary" align="center">
+      {children}
     </Text>
   );
 }

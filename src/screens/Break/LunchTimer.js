@@ -1,7 +1,8 @@
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@dropline/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Tag, Text } from '../../components';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import { moment } from '../../utils/time';
@@ -9,14 +10,12 @@ import { formatAllowanceLeft, ON_LUNCH_TAG, WORKING_TAG } from './breakLabels';
 import { ProgressRing } from './ProgressRing';
 
 const MS_PER_SECOND = 1000;
-/** Above this font scale, the state and the allowance do not fit in the ring. */
-const MAX_INNER_FONT_SCALE = 1.15;
 
 /** The only component that renders each second, and only while it shows a lunch. */
 export function LunchTimer({ day, allowanceMinutes, minutesLeft }) {
   const { date, openBreak } = day;
   const isFocused = useIsFocused();
-  const isLargeText = useWindowDimensions().fontScale > MAX_INNER_FONT_SCALE;
+  const isLargeText = useIsLargeText();
   const startMs = openBreak ? Date.parse(openBreak.startAt) : 0;
   const nowMs = useNow(
     openBreak && isFocused ? MS_PER_SECOND : MS_PER_MINUTE,

@@ -55,7 +55,11 @@ function Count({ label, value }) {
       role="group"
       style={styles.count}
     >
-      <Text variant="title" isTabular>
+      <Text
+        variant="title"
+        isTabular
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {value}
       </Text>
       <Text variant="secondary">{label}</Text>

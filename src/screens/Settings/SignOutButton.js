@@ -28,7 +28,7 @@ function createConfirmation({
       : '';
   return {
     title: 'Your work hasn’t synced',
-    message: `Signing out now discards ${formatCount(queuedWriteCount, 'change')} that the office hasn’t received${reveals}.${unsavedWarning}`,
+    message: `Signing out discards ${formatCount(queuedWriteCount, 'unsent change')}${reveals}.${unsavedWarning}`,
     confirmLabel: 'Discard and sign out',
     cancelLabel: 'Stay signed in',
   };

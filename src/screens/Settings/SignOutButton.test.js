@@ -47,7 +47,9 @@ test('warns with the counts of the writes and reveals that remain', async () => 
   await press('Sign out');
 
   expect(
-    screen.getByText(/discards 2 changes .* including 1 alarm code reveal\./),
+    screen.getByText(
+      /discards 2 unsent changes, including 1 alarm code reveal\./,
+    ),
   ).toBeOnTheScreen();
 });
 
