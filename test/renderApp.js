@@ -85,7 +85,11 @@ export async function renderApp({
     goOffline: () => setOnline(false),
     goOnline: () => setOnline(true),
     /** Returning to the foreground uploads and downloads. */
-    sync: () => settle(() => services.appState.emit('active')),
+    sync: () =>
+      settle(() => {
+        services.appState.emit('background');
+        services.appState.emit('active');
+      }),
     setAppState: appState => settle(() => services.appState.emit(appState)),
     restart() {
       screen.unmount();
