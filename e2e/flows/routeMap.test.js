@@ -1,26 +1,34 @@
+import { addDays } from '@dropline/domain';
+import moment from 'moment';
 import { expect } from 'vitest';
 import { createHours } from '../support/factories.js';
 import { test } from '../support/flowTest.js';
 
 const START_POSITION = { lat: 39.8, lng: -89.65 };
+const COLLAPSED_MAX_Y = 520;
+const EXPANDED_MAX_Y = 135;
 const BEST_ORDER = ['Alder Tap', 'Birch Grill', 'Cedar Lounge', 'Dune Diner'];
 const POOR_ORDER = ['Cedar Lounge', 'Alder Tap', 'Dune Diner', 'Birch Grill'];
 
-/** Adds stops in `POOR_ORDER`, on a line north of the start, and opens the Map. */
+/** Returns locations in `POOR_ORDER`, on a line north of the start. */
+function createLocations(hoursByName = {}) {
+  return POOR_ORDER.map(name => ({
+    name,
+    lat: START_POSITION.lat + 0.03 * (BEST_ORDER.indexOf(name) + 1),
+    lng: START_POSITION.lng,
+    hours: hoursByName[name],
+  }));
+}
+
 async function openMap({ organization, openPhone, backOffice }, hoursByName) {
   const assignments = await organization.addAssignmentsAt(
-    POOR_ORDER.map(name => ({
-      name,
-      lat: START_POSITION.lat + 0.03 * (BEST_ORDER.indexOf(name) + 1),
-      lng: START_POSITION.lng,
-      hours: hoursByName?.[name],
-    })),
+    createLocations(hoursByName),
   );
   const phone = await openPhone(organization.collector, {
     controls: { position: START_POSITION },
   });
   await phone.tapTab('Map');
-  await phone.page.getByText('Drag a stop to move it').waitFor();
+  await waitForDrawer(phone.page, COLLAPSED_MAX_Y);
 
   /** Returns the location names at the indexes that their stored sequences give. */
   async function getStoredOrder() {
@@ -42,11 +50,19 @@ async function expectPins(page, names) {
   }
 }
 
+/** Waits until the top of the drawer is above `maxY` and at rest. */
+async function waitForDrawer(page, maxY) {
+  const toggle = page.getByRole('button', { name: /^(Expand|Collapse) list$/ });
+  await expect
+    .poll(async () => (await toggle.boundingBox()).y)
+    .toBeLessThan(maxY);
+  await toggle.hover();
+}
+
 async function dragRow({ page, tapButton }, from, to) {
   await tapButton('Expand list');
   const handles = page.getByTestId('drag-handle');
-  await page.getByRole('button', { name: 'Collapse list' }).waitFor();
-  // Hovering waits until the drawer has stopped moving.
+  await waitForDrawer(page, EXPANDED_MAX_Y);
   await handles.nth(from).hover();
   const { x, y, width, height } = await handles.nth(to).boundingBox();
   await page.mouse.down();
@@ -120,6 +136,24 @@ test('flags a stop that closes early only when opening hours are not followed', 
   await expect(page.getByText('1 stop closed')).toBeVisible();
 });
 
+test('starts a future date at its first stop at 08:00', async ({
+  organization,
+  openPhone,
+}) => {
+  const date = addDays(organization.today, 1);
+  await organization.addAssignmentsAt(createLocations(), { date });
+  const phone = await openPhone(organization.collector);
+  await phone.tap(phone.page.getByRole('button', { name: /^Change date/ }));
+  await phone.tapButton(moment.utc(date).format('dddd, MMMM D'));
+  await phone.tapTab('Map');
+
+  await phone.tapButton('Optimize');
+
+  await expect(
+    phone.page.getByLabel('Stop 1, Cedar Lounge, arrive 08:00'),
+  ).toBeVisible();
+});
+
 test('a mouse drag changes the stored order', async ({
   organization,
   openPhone,
@@ -170,7 +204,7 @@ test('a swipe up on the header expands the drawer', async ({
 
   await page.getByRole('button', { name: 'Expand list' }).hover();
   await page.mouse.down();
-  await page.mouse.move(195, 180, { steps: 30 });
+  await page.mouse.move(195, EXPANDED_MAX_Y, { steps: 30 });
   await page.mouse.up();
 
   await expect(

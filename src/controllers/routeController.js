@@ -1,7 +1,6 @@
 import {
   MAX_OPTIMIZE_STOP_COUNT,
   MIN_OPTIMIZE_STOP_COUNT,
-  getLocalDateTimeOnWorkDate,
 } from '@dropline/domain';
 import { nanoid } from '@reduxjs/toolkit';
 import {
@@ -17,7 +16,6 @@ import {
   selectInProgressAssignment,
   selectLocation,
   selectOptimization,
-  selectOrganization,
   selectPendingAssignments,
   selectPendingKey,
   selectPreview,
@@ -26,13 +24,10 @@ import {
   selectShouldUseTimeWindows,
   selectToday,
   selectUser,
-  selectUserById,
 } from '../store/selectors';
-import { fromLocalDateTime } from '../utils/time';
 import { reorderDay } from './assignmentController';
 import { refreshPosition } from './positionController';
 
-const PLANNED_DEPARTURE_TIME = '08:00';
 const OPTIMIZE_FAILURE = { errorCode: 'optimize_failed' };
 
 /** Gives the pending stops of the visible day the order of `assignmentIds`. */
@@ -55,42 +50,27 @@ function getStopCountErrorCode(state) {
   return stopCount > MAX_OPTIMIZE_STOP_COUNT ? 'too_many_stops' : null;
 }
 
-function isOwnDayToday(state) {
-  return (
-    selectSelectedDate(state) === selectToday(state) &&
-    selectDayCollectorId(state) === selectUser(state).id
-  );
+function isTodaySelected(state) {
+  return selectSelectedDate(state) === selectToday(state);
 }
 
-function getPlannedDepartureTime(state) {
-  const collector = selectUserById(state, selectDayCollectorId(state));
-  const localDateTime = getLocalDateTimeOnWorkDate(
-    selectSelectedDate(state),
-    PLANNED_DEPARTURE_TIME,
-    selectOrganization(state).dayStartTime,
-  );
-  return fromLocalDateTime(localDateTime, collector.timeZone);
+function isOwnDay(state) {
+  return selectDayCollectorId(state) === selectUser(state).id;
 }
 
 /**
- * Returns where and when the route starts. Without `startPosition` the server
- * starts at the first pending stop, and without `departureTime` it starts now.
+ * Without `startPosition` the server starts at the first pending stop. It also
+ * sets the departure: now, or 08:00 on a date other than today.
  */
 function getRouteStart(state, ownPosition) {
-  if (selectSelectedDate(state) !== selectToday(state)) {
-    const departureTime = getPlannedDepartureTime(state);
-    return { startType: 'first_stop', departureTime };
-  }
-  if (isOwnDayToday(state)) {
-    return ownPosition
-      ? { startType: 'position', startPosition: ownPosition }
-      : { startType: 'first_stop' };
+  if (ownPosition) {
+    return { startType: 'position', startPosition: ownPosition };
   }
   const current = selectInProgressAssignment(
     state,
     selectDayCollectorId(state),
   );
-  if (!current) {
+  if (!current || !isTodaySelected(state) || isOwnDay(state)) {
     return { startType: 'first_stop' };
   }
   const { lat, lng } = selectLocation(state, current.locationId);
@@ -109,8 +89,10 @@ async function uploadQueuedWrites(getState, syncSession) {
 /** Resolves to `{ preview }` or `{ errorCode }`, and rejects if the request fails. */
 function fetchPreview(shouldUseTimeWindows) {
   return async (dispatch, getState, { syncSession }) => {
+    const shouldUsePosition =
+      isTodaySelected(getState()) && isOwnDay(getState());
     const [ownPosition, isUploaded] = await Promise.all([
-      isOwnDayToday(getState()) ? dispatch(refreshPosition()) : null,
+      shouldUsePosition ? dispatch(refreshPosition()) : null,
       uploadQueuedWrites(getState, syncSession),
     ]);
     if (!isUploaded) {
@@ -123,9 +105,9 @@ function fetchPreview(shouldUseTimeWindows) {
       return { errorCode };
     }
     const assignmentIds = selectPendingAssignments(state).map(({ id }) => id);
-    const { startType, ...start } = getRouteStart(state, ownPosition);
+    const { startType, startPosition } = getRouteStart(state, ownPosition);
     const response = await syncSession.request('POST', '/optimize', {
-      body: { assignmentIds, shouldUseTimeWindows, ...start },
+      body: { assignmentIds, startPosition, shouldUseTimeWindows },
     });
     return {
       preview: {

@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import { Text } from '../../components';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import {
   selectAssignment,
   selectLocation,
@@ -12,6 +13,7 @@ import { StopLine } from './StopLine';
 /** One entry of the preview's `stops`, with its proposed number. */
 export function ArrivalRow({ arrival }) {
   const { assignmentId } = arrival;
+  const isNarrow = useIsNarrowLayout();
   const current = useSelector(state => selectAssignment(state, assignmentId));
   const proposed = useSelector(selectMapAssignments).find(
     ({ id }) => id === assignmentId,
@@ -24,6 +26,11 @@ export function ArrivalRow({ arrival }) {
     text,
     proposed.sequence !== current.sequence && `was stop ${current.sequence}`,
   );
+  const timeText = (
+    <Text variant="bodyStrong" isTabular>
+      {time}
+    </Text>
+  );
 
   return (
     <StopLine
@@ -34,11 +41,9 @@ export function ArrivalRow({ arrival }) {
       name={location.name}
       detail={detail}
       isClosed={isClosed}
-      trailing={
-        <Text variant="bodyStrong" isTabular>
-          {time}
-        </Text>
-      }
-    />
+      trailing={!isNarrow && timeText}
+    >
+      {isNarrow && timeText}
+    </StopLine>
   );
 }

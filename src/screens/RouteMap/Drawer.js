@@ -34,11 +34,14 @@ function useDrawerMotion(drawer) {
   const height = useSharedValue(restingHeight);
 
   useEffect(() => {
-    height.set(withTiming(restingHeight, TIMING));
+    // The height is zero until the first layout, which must not slide the drawer in.
+    const isFirstLayout = height.get() === 0;
+    height.set(
+      isFirstLayout ? restingHeight : withTiming(restingHeight, TIMING),
+    );
   }, [height, restingHeight]);
 
   const panGesture = Gesture.Pan()
-    .withTestId('drawer-pan')
     .activeOffsetY([-PAN_ACTIVATION_OFFSET, PAN_ACTIVATION_OFFSET])
     .onUpdate(({ translationY }) => {
       height.set(

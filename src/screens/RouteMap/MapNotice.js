@@ -38,7 +38,7 @@ function getNotices({ tileState, stopCount, position, openSettings }) {
       id: 'position_unavailable',
       icon: 'crosshairs-question',
       title: 'Your position is unavailable',
-      message: 'Optimize starts at the first stop.',
+      message: 'The map works without it.',
     },
     tileState === 'offline' && {
       id: 'offline',

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAssignment, buildLocation } from '../../../test/factories';
 import { passTime, press, settle } from '../../../test/renderApp';
 import {
@@ -157,6 +157,22 @@ describe('the preview', () => {
     await press('Cancel');
 
     expect(screen.getByRole('tab', { name: 'Stops' })).toBeOnTheScreen();
+  });
+
+  test('ends with the session', async () => {
+    await renderPreview();
+    await press('Settings');
+
+    await press('Sign out');
+    await settle(() =>
+      fireEvent.press(
+        screen.getAllByRole('button', { name: 'Sign out' }).at(-1),
+      ),
+    );
+
+    expect(
+      screen.getByRole('button', { name: 'Sign in with your organization' }),
+    ).toBeOnTheScreen();
   });
 
   test('Cancel restores the current order', async () => {

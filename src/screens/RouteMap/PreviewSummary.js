@@ -13,8 +13,8 @@ import { joinParts } from '../../utils/formatText';
 
 const START_DESCRIPTIONS = {
   position: 'From your position',
-  current_stop: 'From the stop in progress',
-  first_stop: 'From the first pending stop',
+  current_stop: 'From the current stop',
+  first_stop: 'From the next stop',
 };
 
 export function formatTotals({ distanceMeters, drivingDurationSeconds }) {

@@ -2,13 +2,14 @@ import { StyleSheet } from 'react-native';
 import { ListRow, SequenceBadge, Text } from '../../components';
 import { spacing } from '../../theme';
 
-/** A stop in the drawer. The remaining props go to `ListRow`. */
+/** A stop in the drawer. `children` go below its name, and the other props to `ListRow`. */
 export function StopLine({
   assignment,
   name,
   detail,
   isClosed,
   style,
+  children,
   ...props
 }) {
   const { sequence, status } = assignment;
@@ -21,6 +22,7 @@ export function StopLine({
       <Text variant="bodyStrong" numberOfLines={2}>
         {name}
       </Text>
+      {children}
       <Text variant="secondary" color={isClosed ? 'danger' : undefined}>
         {detail}
       </Text>
