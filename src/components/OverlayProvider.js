@@ -31,6 +31,7 @@ export function OverlayProvider({ children }) {
           }
           setConfirmations(all => [...all, confirmation]);
         }),
+      discardConfirmations: () => setConfirmations([]),
       registerHost(hostId) {
         setHostIds(ids => [...ids, hostId]);
         return () => setHostIds(ids => ids.filter(id => id !== hostId));
@@ -119,4 +120,10 @@ export function useToast() {
  */
 export function useConfirm() {
   return useContext(OverlayActionsContext).confirm;
+}
+
+/** Closes open confirmations unanswered when the caller, which holds their screens, unmounts. */
+export function useDiscardConfirmationsOnUnmount() {
+  const { discardConfirmations } = useContext(OverlayActionsContext);
+  useEffect(() => discardConfirmations, [discardConfirmations]);
 }

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useDiscardConfirmationsOnUnmount } from '../components/OverlayProvider';
 import { DailyCashLoadScreen } from '../screens/DailyCashLoad/DailyCashLoadScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { ContactFormScreen } from '../screens/Contacts/ContactFormScreen';
@@ -16,6 +17,7 @@ const Stack = createStackNavigator();
 export function RootNavigator() {
   const theme = useNavigationTheme();
   const isMotionReduced = useReducedMotion();
+  useDiscardConfirmationsOnUnmount();
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator

@@ -134,6 +134,18 @@ describe('session end', () => {
     expect(screen.getByText(/1 unsent change/)).toBeOnTheScreen();
   });
 
+  test('closes a confirmation that was open', async () => {
+    const app = await renderApp();
+    await press('Settings');
+    await press('Sign out');
+    app.server.revokeSessions('dana');
+
+    await app.sync();
+
+    expect(screen.getByText('Your session has ended')).toBeOnTheScreen();
+    expect(screen.getAllByRole('button', { name: 'Sign out' })).toHaveLength(1);
+  });
+
   test('offers no sign-in to a deactivated account', async () => {
     await renderDeactivatedAccount();
 
