@@ -24,6 +24,8 @@ export function Banner({
   const colors = useColors();
   const isLargeText = useIsLargeText();
   const isAlert = tone === 'danger';
+  // The smaller size keeps the title and the detail on one line.
+  const titleVariant = detail ? 'chip' : 'label';
   useAnnouncement(isAlert ? title : null);
   return (
     <View
@@ -43,11 +45,11 @@ export function Banner({
           style={[styles.texts, !isLargeText && styles.textsInRow]}
         >
           <View style={styles.titleRow}>
-            <Text variant="label" color={tone} style={styles.title}>
+            <Text variant={titleVariant} color={tone} style={styles.title}>
               {title}
             </Text>
             {detail ? (
-              <Text variant="label" color={tone}>
+              <Text variant={titleVariant} color={tone}>
                 {detail}
               </Text>
             ) : null}

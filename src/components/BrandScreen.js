@@ -1,4 +1,9 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, {
   Circle,
@@ -8,7 +13,7 @@ import Svg, {
   Rect,
   Stop,
 } from 'react-native-svg';
-import { spacing, useColors } from '../theme';
+import { COMPACT_MAX_FONT_SCALE, spacing, useColors } from '../theme';
 import { Text } from './Text';
 
 const LOGO_SIZE = 96;
@@ -17,6 +22,8 @@ const LOGO_SIZE = 96;
 export function BrandScreen({ children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // Large text needs the tagline's room for the message and the buttons.
+  const hasTagline = useWindowDimensions().fontScale <= COMPACT_MAX_FONT_SCALE;
   return (
     <View style={[styles.screen, { backgroundColor: colors.brand }]}>
       <Gradient />
@@ -34,14 +41,16 @@ export function BrandScreen({ children }) {
             role="heading"
             variant="display"
             color="onHeader"
-            maxFontSizeMultiplier={1.5}
+            allowFontScaling={false}
             style={styles.name}
           >
             Dropline
           </Text>
-          <Text variant="reading" color="onHeaderSecondary" align="center">
-            {'Your route, your cash load\nand the way in at every stop.'}
-          </Text>
+          {hasTagline && (
+            <Text variant="reading" color="onHeaderSecondary" align="center">
+              {'Your route, your cash load\nand the way in at every stop.'}
+            </Text>
+          )}
         </View>
         {children}
       </ScrollView>

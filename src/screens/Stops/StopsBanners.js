@@ -169,7 +169,7 @@ function AllDoneBanner({ style }) {
 }
 
 const styles = StyleSheet.create({
-  banners: { flexGrow: 0, flexShrink: 0, maxHeight: '34%' },
+  banners: { flexGrow: 0, flexShrink: 0, maxHeight: '26%' },
   banner: {
     marginTop: spacing.sm,
     marginBottom: spacing.xs,

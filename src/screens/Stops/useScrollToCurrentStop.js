@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useServices } from '../../hooks/useServices';
@@ -8,6 +9,7 @@ import {
   selectDayProgress,
   selectScope,
 } from '../../store/selectors';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme';
 
 // A third of the way down, which leaves the previous stop in view.
 const CURRENT_ROW_VIEW_POSITION = 0.33;
@@ -46,6 +48,11 @@ export function useScrollToCurrentStop(items, filters) {
   const [isLoaded, setIsLoaded] = useState(false);
   const isOnScreen = useIsOnScreen();
   const isMotionReduced = useReducedMotion();
+  // With large text a row can be taller than the list, and must start at its top.
+  const viewPosition =
+    useWindowDimensions().fontScale > COMPACT_MAX_FONT_SCALE
+      ? 0
+      : CURRENT_ROW_VIEW_POSITION;
   const scope = useSelector(selectScope);
   const currentId = useSelector(selectCurrentAssignmentId);
   const { doneCount, stopCount } = useSelector(selectDayProgress);
@@ -66,7 +73,7 @@ export function useScrollToCurrentStop(items, filters) {
     if (index >= 0) {
       listRef.current.scrollToIndex({
         index,
-        viewPosition: CURRENT_ROW_VIEW_POSITION,
+        viewPosition,
         animated: !isNewList && !isMotionReduced,
       });
     } else if (isNewList) {
@@ -76,6 +83,7 @@ export function useScrollToCurrentStop(items, filters) {
     isLoaded,
     isOnScreen,
     isMotionReduced,
+    viewPosition,
     items,
     scope,
     filters,
