@@ -6,8 +6,11 @@ import { Button } from './Button';
 import { DOUBLE_TAP_WINDOW_MS, recordTap } from './doubleTap';
 import { Checkbox } from './SelectionRows';
 
-function tap(role, { timeStamp, pageY = 800 }) {
-  const event = { timeStamp, nativeEvent: { pageX: 200, pageY } };
+function tap(role, { timeStamp, touchTimestamp = timeStamp, pageY = 800 }) {
+  const event = {
+    timeStamp,
+    nativeEvent: { pageX: 200, pageY, timestamp: touchTimestamp },
+  };
   fireEvent.press(screen.getByRole(role), event);
 }
 
@@ -24,6 +27,11 @@ beforeEach(() => recordTap(undefined));
 
 test.each([
   ['ignores the second tap of a double tap', { timeStamp: 150 }, 0],
+  [
+    'ignores a second tap that is handled late',
+    { timeStamp: 2000, touchTimestamp: 150 },
+    0,
+  ],
   ['accepts a later tap', { timeStamp: DOUBLE_TAP_WINDOW_MS + 1 }, 1],
   ['accepts a quick tap elsewhere', { timeStamp: 150, pageY: 700 }, 1],
 ])('a replacing button %s', async (_, secondTap, expectedCallCount) => {

@@ -7,8 +7,13 @@ let previousTap = null;
 
 /** Returns null for a keyboard or screen reader activation, which has no position. */
 function getTap(event) {
-  const { pageX, pageY } = event?.nativeEvent ?? {};
-  return pageX || pageY ? { pageX, pageY, timeMs: event.timeStamp } : null;
+  const { pageX, pageY, timestamp } = event?.nativeEvent ?? {};
+  if (!pageX && !pageY) {
+    return null;
+  }
+  // `timestamp` is when the finger touched. `event.timeStamp` is when JavaScript
+  // got the event, which a slow render delays.
+  return { pageX, pageY, timeMs: timestamp ?? event.timeStamp };
 }
 
 export function recordTap(event) {
