@@ -7,14 +7,19 @@ import {
   Touchable,
   WrappingRow,
 } from '../../components';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { sizes, spacing } from '../../theme';
 
 export function ContactRow({ contact, onEdit }) {
+  const isNarrow = useIsNarrowLayout();
   const { name, phone, email, notes } = contact;
   const details = [phone, email, notes].filter(Boolean);
   return (
     <ListRow style={styles.row}>
-      <WrappingRow trailing={<ContactButtons contact={contact} />}>
+      <WrappingRow
+        shouldKeepWidth={isNarrow}
+        trailing={<ContactButtons contact={contact} />}
+      >
         <Touchable
           label={[`Edit ${name}`, ...details].join(', ')}
           onPress={onEdit}
@@ -41,5 +46,5 @@ const styles = StyleSheet.create({
   row: { paddingVertical: spacing.xs },
   details: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });

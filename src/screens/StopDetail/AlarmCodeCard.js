@@ -11,7 +11,7 @@ import {
 import { syncNow } from '../../controllers/syncController';
 import { useRunController } from '../../hooks/useRunController';
 import { selectCanRevealAlarmCode, selectSync } from '../../store/selectors';
-import { spacing } from '../../theme';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessages';
 import {
   REVEAL_DURATION_SECONDS,
@@ -109,6 +109,7 @@ function CodeRow({ code, buttonProps }) {
         aria-live="polite"
         variant={isLongCode ? 'heading' : 'total'}
         isTabular
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={isLongCode ? styles.longCode : styles.code}
       >
         {code ?? MASK}

@@ -7,7 +7,7 @@ import { formatInteger, formatMoney } from '../../utils/formatNumber';
 // The largest contents that the column widths below can hold.
 const MAX_POSITION_LENGTH = 7;
 const MAX_QUANTITY = 9999;
-const MAX_VALUE_CENTS = 999_999_99;
+const MAX_VALUE_CENTS = 9_999_999;
 
 const CHECKBOX_WIDTH = 24;
 const QUANTITY_HEADINGS = { roll: 'Rolls', bag: 'Bags' };
@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
   },
   position: { flex: 1 },
   denomination: { width: 64 },
-  quantity: { width: 52 },
-  value: { width: 104 },
+  quantity: { width: 56 },
+  value: { width: 100 },
 });

@@ -5,9 +5,10 @@ import {
   buildCassetteLine,
   buildCoinLine,
 } from '../../../test/factories';
-import { press } from '../../../test/renderApp';
+import { press, renderApp } from '../../../test/renderApp';
 import {
   buildStopRecords,
+  finishTransition,
   openStop,
   renderStartedStop,
   renderStopDetail,
@@ -26,8 +27,8 @@ function getLine(name) {
 
 test.each([
   ['Cassette A, 100 × $20.00, $2,000.00', buildCassetteLine('line')],
-  ['Can Machine 1, Swap: yes', buildCanLine('line')],
-  ['Can Machine 1, Swap: no', buildCanLine('line', { swap: false })],
+  ['Can at Machine 1, Swap: yes', buildCanLine('line')],
+  ['Can at Machine 1, Swap: no', buildCanLine('line', { swap: false })],
   ['Coin Hopper, 5 rolls of $0.25, $50.00', buildCoinLine('line')],
   [
     'Coin Hopper, 1 bag of $0.25, $50.00',
@@ -59,6 +60,20 @@ test('disables the lines until the stop starts', async () => {
   await renderCashLoad([buildCassetteLine('line')]);
 
   expect(getLine(/^Cassette A/)).toBeDisabled();
+});
+
+test('masks the total and the line values when amounts are hidden', async () => {
+  await renderApp();
+  await press('Settings');
+  await press('Hide cash amounts', 'switch');
+  await press('Back');
+  await finishTransition();
+
+  await openStop();
+  await press('Cash Load', 'tab');
+
+  expect(getLine('Cassette A, 100 × $20.00, $••••')).toBeOnTheScreen();
+  expect(screen.queryByText(/\$2,0/)).toBeNull();
 });
 
 test('counts a ticked line as done', async () => {

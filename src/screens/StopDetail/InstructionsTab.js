@@ -1,8 +1,10 @@
 import { isFinishedStatus } from '@dropline/domain';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card, ScreenScrollView } from '../../components';
 import { selectLocation, selectMainContact } from '../../store/selectors';
+import { spacing } from '../../theme';
 import { ContactSummaryRow } from './ContactSummaryRow';
 import { HistoryCard } from './HistoryCard';
 import { StatusCard } from './StatusCard';
@@ -43,10 +45,14 @@ const AccessCards = memo(function AccessCardsContent({ locationId }) {
     <>
       <TextCard title="Access notes" text={location.accessNotes} />
       {contact && (
-        <Card isList>
+        <Card isList style={styles.contactCard}>
           <ContactSummaryRow contact={contact} hasDivider={false} />
         </Card>
       )}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  contactCard: { paddingVertical: spacing.xs },
 });

@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   Button,
@@ -14,6 +15,7 @@ import {
   selectLocation,
   selectLocationEquipment,
 } from '../../store/selectors';
+import { spacing } from '../../theme';
 import { joinParts } from '../../utils/formatText';
 import { AlarmCodeCard } from './AlarmCodeCard';
 import { ContactSummaryRow } from './ContactSummaryRow';
@@ -35,7 +37,11 @@ export const LocationTab = memo(function LocationTabContent({
       />
       <TextCard title="Access notes" text={location.accessNotes} />
       <Card isList>
-        <ListRow icon="map-marker-outline" hasDivider={false}>
+        <ListRow
+          icon="map-marker-outline"
+          overline={location.name}
+          hasDivider={false}
+        >
           <Text selectable>{location.address}</Text>
         </ListRow>
         <OpeningHours location={location} />
@@ -68,6 +74,7 @@ function ContactsCard({ locationId }) {
           label="Manage"
           accessibilityLabel="Manage contacts"
           variant="text"
+          style={styles.manageButton}
           onPress={() => navigation.navigate('Contacts', { locationId })}
         />
       }
@@ -105,3 +112,7 @@ function EquipmentCard({ locationId }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  manageButton: { marginRight: -spacing.sm },
+});

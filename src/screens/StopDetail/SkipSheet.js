@@ -49,6 +49,18 @@ export function SkipSheet({ isVisible, onClose, onSkip }) {
       subtitle="Only a supervisor can reopen it."
       footer={
         <>
+          {/* The footer keeps the field in view above the keyboard. */}
+          {choice === OTHER_CHOICE && (
+            <TextField
+              label="What happened?"
+              value={otherText}
+              onChangeText={setOtherText}
+              error={errors.otherText?.[0]}
+              maxLength={MAX_OTHER_TEXT_LENGTH}
+              autoFocus
+              enterKeyHint="done"
+            />
+          )}
           <FieldError message={errors.choice?.[0]} />
           <ButtonRow
             secondary={{ label: 'Cancel', onPress: closeSheet }}
@@ -67,17 +79,6 @@ export function SkipSheet({ isVisible, onClose, onSkip }) {
           />
         ))}
       </View>
-      {choice === OTHER_CHOICE && (
-        <TextField
-          label="What happened?"
-          value={otherText}
-          onChangeText={setOtherText}
-          error={errors.otherText?.[0]}
-          maxLength={MAX_OTHER_TEXT_LENGTH}
-          autoFocus
-          enterKeyHint="done"
-        />
-      )}
     </Sheet>
   );
 }

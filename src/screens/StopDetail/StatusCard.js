@@ -1,4 +1,4 @@
-import { getHoursOnDate } from '@dropline/domain';
+import { getHoursOnDate, isFinishedStatus } from '@dropline/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
@@ -28,7 +28,8 @@ import {
 import { OPENING_STATE_COLORS } from './openingStateColors';
 
 /** Today's stop shows whether the location is open now; another date shows its hours. */
-function selectHoursSummary(state, date, location) {
+function selectHoursSummary(state, assignment, location) {
+  const { date } = assignment;
   if (date !== selectToday(state)) {
     const dayHours = getHoursOnDate(location.hours, date);
     return {
@@ -40,7 +41,9 @@ function selectHoursSummary(state, date, location) {
   const opensLater = status.state === 'closed' && status.interval !== null;
   return {
     text: joinParts(opensLater && 'Closed now', formatOpeningStatus(status)),
-    color: OPENING_STATE_COLORS[status.state],
+    color: isFinishedStatus(assignment.status)
+      ? 'text'
+      : OPENING_STATE_COLORS[status.state],
   };
 }
 
@@ -50,7 +53,7 @@ export function StatusCard({ assignment }) {
     selectLocation(state, assignment.locationId),
   );
   const hours = useSelector(
-    state => selectHoursSummary(state, assignment.date, location),
+    state => selectHoursSummary(state, assignment, location),
     shallowEqual,
   );
   return (

@@ -6,7 +6,7 @@ import {
 
 const KIND_NAMES = {
   cassette: 'Cassette',
-  validator_can: 'Can',
+  validator_can: 'Can at',
   coin: 'Coin',
 };
 
