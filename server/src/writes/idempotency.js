@@ -59,12 +59,10 @@ export async function findStoredResponse(
 }
 
 export async function storeResponse(tx, request, { status, body, now }) {
-  await tx
-    .insert(idempotencyRecords)
-    .values({
-      ...request,
-      responseStatus: status,
-      responseBody: body,
-      createdAt: now,
-    });
+  await tx.insert(idempotencyRecords).values({
+    ...request,
+    responseStatus: status,
+    responseBody: body,
+    createdAt: now,
+  });
 }
