@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '@dropline/domain';
 import { expect } from 'vitest';
 import { createCassette, createCoin } from '../support/factories.js';
 import { test } from '../support/flowTest.js';
@@ -13,6 +14,17 @@ function addLoadedStop(organization, location) {
       createCoin({ valueCents: 5000 }),
     ],
   });
+}
+
+/** Playwright stamps an event when it is handled, so the page's clock is paused for both taps. */
+async function doubleTap({ page }, buttonName) {
+  await page.getByRole('button', { name: buttonName }).hover();
+  await page.clock.pauseAt(Date.now() + MS_PER_MINUTE);
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await page.clock.resume();
 }
 
 test('stores a completion and an offline skip in PostgreSQL', async ({
@@ -150,13 +162,33 @@ test('starts a stop without completing it when Start Stop is tapped twice', asyn
   await openStop(phone, 1);
   await phone.tapTab('Instructions');
 
-  await phone.page.getByRole('button', { name: 'Start Stop' }).dblclick();
+  await doubleTap(phone, 'Start Stop');
 
   await expect
     .poll(() => backOffice.getAssignment(assignment))
     .toMatchObject({ status: 'in_progress' });
   await expect(
     phone.page.getByRole('button', { name: 'Complete', exact: true }),
+  ).toBeVisible();
+});
+
+test('moves to the next tab on a swipe', async ({
+  organization,
+  openPhone,
+}) => {
+  await addLoadedStop(organization);
+  const phone = await openPhone(organization.collector);
+  const { page } = phone;
+  await openStop(phone, 1);
+  await page.getByRole('heading', { name: 'Collection instructions' }).hover();
+
+  await page.mouse.move(350, 600);
+  await page.mouse.down();
+  await page.mouse.move(40, 600, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(
+    page.getByRole('tab', { name: 'Cash Load', selected: true }),
   ).toBeVisible();
 });
 
