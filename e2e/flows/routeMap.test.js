@@ -2,7 +2,7 @@ import { addDays } from '@dropline/domain';
 import moment from 'moment';
 import { expect } from 'vitest';
 import { createHours } from '../support/factories.js';
-import { test } from '../support/flowTest.js';
+import { test as flowTest } from '../support/flowTest.js';
 
 const START_POSITION = { lat: 39.8, lng: -89.65 };
 const COLLAPSED_MAX_Y = 520;
@@ -20,7 +20,10 @@ function createLocations(hoursByName = {}) {
   }));
 }
 
-async function openMap({ organization, openPhone, backOffice }, hoursByName) {
+async function openMapWithStops(
+  { organization, openPhone, backOffice },
+  hoursByName,
+) {
   const assignments = await organization.addAssignmentsAt(
     createLocations(hoursByName),
   );
@@ -41,6 +44,14 @@ async function openMap({ organization, openPhone, backOffice }, hoursByName) {
   }
   return { phone, page: phone.page, getStoredOrder };
 }
+
+const test = flowTest.extend({
+  async openMap({ organization, openPhone, backOffice }, provide) {
+    await provide(hoursByName =>
+      openMapWithStops({ organization, openPhone, backOffice }, hoursByName),
+    );
+  },
+});
 
 async function expectPins(page, names) {
   for (const [index, name] of names.entries()) {
@@ -71,15 +82,9 @@ async function dragRow({ page, tapButton }, from, to) {
 }
 
 test('acceptance check 9: Optimize and Apply renumber 4 stops and show the distance and time', async ({
-  organization,
-  openPhone,
-  backOffice,
+  openMap,
 }) => {
-  const { phone, page, getStoredOrder } = await openMap({
-    organization,
-    openPhone,
-    backOffice,
-  });
+  const { phone, page, getStoredOrder } = await openMap();
 
   await phone.tapButton('Optimize');
   await expect(page.getByText(/^\d+\.\d mi$/)).toBeVisible();
@@ -92,15 +97,9 @@ test('acceptance check 9: Optimize and Apply renumber 4 stops and show the dista
 });
 
 test('acceptance check 10: Optimize offline shows an error and leaves the order unchanged', async ({
-  organization,
-  openPhone,
-  backOffice,
+  openMap,
 }) => {
-  const { phone, page, getStoredOrder } = await openMap({
-    organization,
-    openPhone,
-    backOffice,
-  });
+  const { phone, page, getStoredOrder } = await openMap();
   await phone.setControls({ isOffline: true });
 
   await phone.tapButton('Optimize');
@@ -112,8 +111,7 @@ test('acceptance check 10: Optimize offline shows an error and leaves the order 
 
 test('flags a stop that closes early only when opening hours are not followed', async ({
   organization,
-  openPhone,
-  backOffice,
+  openMap,
 }) => {
   // It is 12:00 to 12:59. The farthest stop is an hour away in the best order.
   const closesAt = new Date(Date.now() + 45 * 60_000).toLocaleTimeString(
@@ -123,10 +121,9 @@ test('flags a stop that closes early only when opening hours are not followed', 
       timeStyle: 'short',
     },
   );
-  const { phone, page } = await openMap(
-    { organization, openPhone, backOffice },
-    { 'Dune Diner': createHours('06:00', closesAt) },
-  );
+  const { phone, page } = await openMap({
+    'Dune Diner': createHours('06:00', closesAt),
+  });
   await phone.tapButton('Optimize');
   await expect(page.getByText('Best order found')).toBeVisible();
   await expect(page.getByText('1 stop closed')).toBeHidden();
@@ -154,16 +151,8 @@ test('starts a future date at its first stop at 08:00', async ({
   ).toBeVisible();
 });
 
-test('a mouse drag changes the stored order', async ({
-  organization,
-  openPhone,
-  backOffice,
-}) => {
-  const { phone, getStoredOrder } = await openMap({
-    organization,
-    openPhone,
-    backOffice,
-  });
+test('a mouse drag changes the stored order', async ({ openMap }) => {
+  const { phone, getStoredOrder } = await openMap();
 
   await dragRow(phone, 0, 2);
 
@@ -173,15 +162,9 @@ test('a mouse drag changes the stored order', async ({
 });
 
 test('a mouse drag made offline survives a relaunch and uploads on reconnect', async ({
-  organization,
-  openPhone,
-  backOffice,
+  openMap,
 }) => {
-  const { phone, page, getStoredOrder } = await openMap({
-    organization,
-    openPhone,
-    backOffice,
-  });
+  const { phone, page, getStoredOrder } = await openMap();
   await phone.setControls({ isOffline: true });
   await dragRow(phone, 3, 0);
   // The pins follow the store, so they change only once the write is queued.
@@ -195,12 +178,8 @@ test('a mouse drag made offline survives a relaunch and uploads on reconnect', a
     .toEqual(['Birch Grill', 'Cedar Lounge', 'Alder Tap', 'Dune Diner']);
 });
 
-test('a swipe up on the header expands the drawer', async ({
-  organization,
-  openPhone,
-  backOffice,
-}) => {
-  const { page } = await openMap({ organization, openPhone, backOffice });
+test('a swipe up on the header expands the drawer', async ({ openMap }) => {
+  const { page } = await openMap();
 
   await page.getByRole('button', { name: 'Expand list' }).hover();
   await page.mouse.down();

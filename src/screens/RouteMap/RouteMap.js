@@ -49,7 +49,7 @@ function useOverlays(selectedId) {
 }
 
 /** Fits the route when its points or the free area change, but not its order or statuses. */
-function useAutomaticFit(fitRoute, coordinates, padding) {
+function useAutomaticFit(fitRoute, coordinates, layoutKey) {
   const pointsKey = useMemo(
     () =>
       coordinates
@@ -61,7 +61,7 @@ function useAutomaticFit(fitRoute, coordinates, padding) {
   const handleChange = useEffectEvent(fitRoute);
   useEffect(() => {
     handleChange();
-  }, [pointsKey, padding]);
+  }, [pointsKey, layoutKey]);
 }
 
 /** The map with its notice and buttons, behind the drawer from `useDrawer`. */
@@ -74,7 +74,7 @@ export function RouteMap({ drawer, selectedId, onPinPress }) {
   const { coordinate: currentPosition } = useSelector(selectPosition);
   const { pins, polylines, coordinates } = useOverlays(selectedId);
   const { tileState, handleTilesLoad } = useTileState();
-  const { padding, handleNoticeLayout } = useMapPadding(drawer);
+  const { padding, layoutKey, handleNoticeLayout } = useMapPadding(drawer);
 
   function fitRoute() {
     mapRef.current.fitToCoordinates(coordinates);
@@ -94,7 +94,7 @@ export function RouteMap({ drawer, selectedId, onPinPress }) {
   }
 
   usePositionUpdates();
-  useAutomaticFit(fitRoute, coordinates, padding);
+  useAutomaticFit(fitRoute, coordinates, layoutKey);
 
   return (
     <View aria-hidden={drawer.isExpanded} style={styles.container}>

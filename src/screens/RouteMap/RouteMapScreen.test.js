@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildRecords, TOMORROW } from '../../../test/factories';
 import { press, settle } from '../../../test/renderApp';
 import {
@@ -102,6 +102,23 @@ describe('the camera', () => {
     await press('Center on my position');
 
     await dragRow(0, 2);
+
+    expect(getMapProps().camera).toHaveProperty('center');
+  });
+
+  test('stays where it is when a notice comes and goes', async () => {
+    const app = await renderMap();
+    await app.goOffline();
+    const notice = screen.getByText('The map didn’t load');
+    const setNoticeHeight = height =>
+      settle(() =>
+        fireEvent(notice, 'layout', { nativeEvent: { layout: { height } } }),
+      );
+    await setNoticeHeight(72);
+    await press('Center on my position');
+
+    await setNoticeHeight(0);
+    await setNoticeHeight(72);
 
     expect(getMapProps().camera).toHaveProperty('center');
   });
