@@ -27,6 +27,8 @@ export const CONTACT_ROLES = ['gm', 'owner', 'key_personnel', 'other'];
 export const DATE_RANGE_DAYS = 7;
 export const MIN_OPTIMIZE_STOP_COUNT = 2;
 export const MAX_OPTIMIZE_STOP_COUNT = 25;
+/** The optimizer assumes this departure for a date other than today. */
+export const PLANNED_DEPARTURE_TIME = '08:00';
 
 // Limits on text that crews type. The app's forms and the API share them.
 export const MAX_NAME_LENGTH = 200;

@@ -1,3 +1,5 @@
+import { addDays } from '@dropline/domain';
+import moment from 'moment-timezone';
 import { expect } from 'vitest';
 import { createHours } from '../support/factories.js';
 import { describeContract } from './describeContract.js';
@@ -45,6 +47,25 @@ describeContract('POST /optimize', test => {
     );
 
     expect(order).toEqual([1, 2, 0]);
+  });
+
+  test('departs at 08:00 on a future date', async ({
+    server,
+    organization,
+  }) => {
+    const date = addDays(organization.today, 1);
+    const assignments = await organization.addAssignmentsAt(POOR_ORDER, {
+      date,
+    });
+    const api = await server.signIn(organization.collector);
+
+    const { stops } = await api.post('/optimize', {
+      assignmentIds: assignments.map(({ id }) => id),
+    });
+
+    expect(stops[0].arrivalTime).toBe(
+      moment.tz(`${date}T08:00`, organization.timeZone).toISOString(),
+    );
   });
 
   test('returns estimated totals for both orders', async ({

@@ -2,10 +2,13 @@ import {
   MAX_OPTIMIZE_STOP_COUNT,
   MIN_OPTIMIZE_STOP_COUNT,
   MS_PER_MINUTE,
+  PLANNED_DEPARTURE_TIME,
   canAccessCollector,
+  getLocalDateTimeOnWorkDate,
   getOpeningStatus,
   toTimestamp,
 } from '@dropline/domain';
+import moment from 'moment-timezone';
 import { ApiError, getOrThrow } from '../errors.js';
 import { toLocalDateTime } from '../toLocalDateTime.js';
 
@@ -78,6 +81,27 @@ function findPendingStops({ database, actor, body }) {
     }));
 }
 
+function getDefaultDepartureTime({
+  database,
+  organization,
+  body,
+  now,
+  toWorkDate,
+}) {
+  const { date, collectorId } = database.assignments.get(body.assignmentIds[0]);
+  if (date === toWorkDate(now)) {
+    return now;
+  }
+  const localDateTime = getLocalDateTimeOnWorkDate(
+    date,
+    PLANNED_DEPARTURE_TIME,
+    organization.dayStartTime,
+  );
+  return moment
+    .tz(localDateTime, database.users.get(collectorId).timeZone)
+    .toISOString();
+}
+
 /** Orders by distance alone, and never waits for a location to open. */
 export function optimizeRoute(context) {
   const stops = findPendingStops(context);
@@ -89,7 +113,8 @@ export function optimizeRoute(context) {
   }
   const start = {
     startPosition: context.body.startPosition ?? stops[0],
-    departureTime: context.body.departureTime ?? context.now,
+    departureTime:
+      context.body.departureTime ?? getDefaultDepartureTime(context),
   };
   const current = scheduleRoute(stops, start);
   const proposed = scheduleRoute(

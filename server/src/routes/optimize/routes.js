@@ -1,4 +1,7 @@
-import { getLocalDateTimeOnWorkDate } from '@dropline/domain';
+import {
+  getLocalDateTimeOnWorkDate,
+  PLANNED_DEPARTURE_TIME,
+} from '@dropline/domain';
 import { Hono } from 'hono';
 import { findAccount } from '../../auth/accounts.js';
 import { describeOperation } from '../../http/openapi.js';
@@ -9,8 +12,6 @@ import { createLegFinder } from '../../optimizer/travel/legFinder.js';
 import { fromLocalDateTime, getAccountWorkDate } from '../../utils/time.js';
 import { loadPendingStops } from './loadPendingStops.js';
 import { optimizeRequestSchema, routePlanSchema } from './schemas.js';
-
-const PLANNED_DEPARTURE_TIME = '08:00';
 
 // One pool for the process, because its size follows from the processor count.
 const { solveRoute } = createSolverPool();
