@@ -5,9 +5,11 @@ import { scheduleRoute } from './schedule.js';
 
 /** A run also continues from a route that is worse than its best by this share of the driving. */
 const ACCEPTANCE_RATIO = 0.02;
+/** With tight deadlines, many runs can agree on a route that is not the best. */
+const TIGHT_DEADLINE_AGREEMENT_FACTOR = 8;
 
 /** Perturbs and improves one random route until that stops paying. */
-function runFromRandomRoute(problem, improveRoute, random, search) {
+function runFromRandomRoute(problem, improver, random, search) {
   let current = shuffleRoute(createInitialRoute(problem), random);
   let best = { route: current, score: Infinity };
   let scoreLimit = Infinity;
@@ -15,7 +17,7 @@ function runFromRandomRoute(problem, improveRoute, random, search) {
 
   while (failureCount < search.maxFailureCount) {
     const route = perturbRoute(current, random);
-    const score = improveRoute(route, scoreLimit);
+    const score = improver.improveRoute(route, scoreLimit);
     failureCount += 1;
     if (score < scoreLimit) {
       current = route;
@@ -34,16 +36,14 @@ function runFromRandomRoute(problem, improveRoute, random, search) {
  * Repeats independent runs until enough of them agree on the best score. Each
  * run that disagrees shows a harder day and raises the number required.
  *
- * @param {(route: Int32Array, scoreLimit: number) => number} improveRoute
- *   Improves `route` in place and returns its score. It may return any score
- *   from `scoreLimit` up for a route that cannot get below that limit.
+ * @param {import('./improvers.js').Improver} improver
  */
-export function findBestRoute(problem, improveRoute, random, search) {
+export function findBestRoute(problem, improver, random, search) {
   let best = { route: null, score: Infinity };
   let agreementCount = 0;
 
   for (let runCount = 1; runCount <= search.maxRunCount; runCount += 1) {
-    const result = runFromRandomRoute(problem, improveRoute, random, search);
+    const result = runFromRandomRoute(problem, improver, random, search);
     if (result.score < best.score - TOLERANCE) {
       best = result;
       agreementCount = 1;
@@ -51,7 +51,13 @@ export function findBestRoute(problem, improveRoute, random, search) {
       agreementCount += 1;
     }
     const disagreementCount = runCount - agreementCount;
-    if (agreementCount >= search.minAgreementCount + disagreementCount / 2) {
+    const factor = improver.hasTightDeadlines(best.score)
+      ? TIGHT_DEADLINE_AGREEMENT_FACTOR
+      : 1;
+    if (
+      agreementCount >=
+      factor * search.minAgreementCount + disagreementCount / 2
+    ) {
       break;
     }
   }

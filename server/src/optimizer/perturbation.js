@@ -1,7 +1,7 @@
 import { exchangeSegments, reverseSegment, swapVisits } from './route.js';
 
 const MIN_MOVE_COUNT = 2;
-const MAX_MOVE_COUNT = 3;
+const MAX_MOVE_COUNT = 5;
 
 function pickInteger(random, min, max) {
   return min + random.nextInteger(max - min + 1);

@@ -1,56 +1,18 @@
+import { createLateCountImprover, createOnTimeImprover } from './improvers.js';
 import { findBestRoute } from './iteratedLocalSearch.js';
-import { LateCountNeighborhood } from './lateCountNeighborhood.js';
-import { LocalSearch } from './localSearch.js';
 import { createInitialRoute, createProblem } from './problem.js';
 import { createRandom } from './random.js';
 import { TOLERANCE } from './route.js';
 import { scheduleRoute } from './schedule.js';
-import { TimeWarpNeighborhood } from './timeWarpNeighborhood.js';
-
-const STRICT_PENALTY = 1e5;
-/**
- * Each descent draws one of these time-warp penalties. The best route often just
- * meets a deadline and is surrounded by late routes, which a mild penalty
- * crosses. The strict one finds the routes that a mild one always leaves.
- */
-const PENALTIES = [0.6, 2, STRICT_PENALTY];
 
 const DEFAULT_SEARCH = {
   seed: 1,
+  /** A run ends after this many consecutive descents without a better route. */
   maxFailureCount: 20,
-  minAgreementCount: 6,
+  /** The search ends when at least this many runs have found its best score. */
+  minAgreementCount: 5,
   maxRunCount: 60,
 };
-
-function findOnTimeRoute(problem, random, search) {
-  const localSearches = PENALTIES.map(
-    penalty => new LocalSearch(new TimeWarpNeighborhood(problem, penalty)),
-  );
-  const strictSearch = localSearches[PENALTIES.indexOf(STRICT_PENALTY)];
-
-  function improveRoute(route, scoreLimit) {
-    const localSearch = localSearches[random.nextInteger(PENALTIES.length)];
-    const score = localSearch.improve(route);
-    const isLate = localSearch.neighborhood.wholeRoute.timeWarp > 0;
-    return isLate && score < scoreLimit ? strictSearch.improve(route) : score;
-  }
-
-  return findBestRoute(problem, improveRoute, random, search);
-}
-
-function findLeastLateRoute(problem, random, search) {
-  const localSearch = new LocalSearch(new LateCountNeighborhood(problem));
-  const improveRoute = route => localSearch.improve(route);
-  return findBestRoute(problem, improveRoute, random, search);
-}
-
-/** Prefers `route` on a tie. */
-function chooseBetterRoute(problem, route, candidate) {
-  const gain =
-    scheduleRoute(problem, route).score -
-    scheduleRoute(problem, candidate).score;
-  return gain > TOLERANCE ? candidate : route;
-}
 
 /**
  * Orders the nodes 1 to n − 1 for the fewest late arrivals, then for the least
@@ -70,21 +32,21 @@ function chooseBetterRoute(problem, route, candidate) {
 export function solveRoute(input, search = DEFAULT_SEARCH) {
   const problem = createProblem(input);
   const random = createRandom(search.seed);
-  let route = createInitialRoute(problem);
+  const getScore = route => scheduleRoute(problem, route).score;
+  let bestRoute = createInitialRoute(problem);
 
-  if (input.durationMatrix.length > 2) {
-    route = chooseBetterRoute(
-      problem,
-      route,
-      findOnTimeRoute(problem, random, search),
-    );
-    if (scheduleRoute(problem, route).score >= problem.latePenalty) {
-      route = chooseBetterRoute(
-        problem,
-        route,
-        findLeastLateRoute(problem, random, search),
-      );
+  function searchWith(improver) {
+    const route = findBestRoute(problem, improver, random, search);
+    if (getScore(route) < getScore(bestRoute) - TOLERANCE) {
+      bestRoute = route;
     }
   }
-  return { order: Array.from(route.subarray(1, -1)) };
+
+  if (input.durationMatrix.length > 2) {
+    searchWith(createOnTimeImprover(problem, random));
+    if (getScore(bestRoute) >= problem.latePenalty) {
+      searchWith(createLateCountImprover(problem));
+    }
+  }
+  return { order: Array.from(bestRoute.subarray(1, -1)) };
 }
