@@ -5,18 +5,11 @@ import { createDatabase } from '../src/db/database.js';
 import { createLogger } from '../src/logger.js';
 import { createApiClient } from './apiClient.js';
 import { createTestDatabase } from './database.js';
+import { TEST_ENV } from './environment.js';
 import { getTimestamp } from './factories.js';
 import { createTestOrganization } from './testOrganization.js';
 
-export const TEST_ENV = {
-  PUBLIC_URL: 'http://localhost:4000',
-  ALARM_CODE_KEY: Buffer.alloc(32, 1).toString('base64'),
-  // fetch refuses port 1 without connecting, so this provider is unreachable.
-  OIDC_ISSUER_URL: 'http://127.0.0.1:1',
-  OIDC_CLIENT_ID: 'dropline',
-  OIDC_CLIENT_SECRET: 'test-client-secret',
-  RATE_LIMIT_PER_CALLER: '1000000',
-};
+export { TEST_ENV };
 
 function createFakeClock() {
   let epochMs = Date.parse(getTimestamp('10:00'));
