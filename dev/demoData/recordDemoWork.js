@@ -12,21 +12,20 @@ const MAX_FINISHED_TODAY_COUNT = Math.max(
   ...Object.values(FINISHED_TODAY_COUNTS),
 );
 
-function getStartMs({ date, sequence }) {
+function getStartMs({ date, sequence }, nowMs) {
   const shiftStart = moment.tz(
     `${date}T${SHIFT_START_TIME}`,
     DEMO_ORGANIZATION.timeZone,
   );
   // Early in the day, the shift starts sooner, so that no work is in the future.
-  const latestStartMs =
-    Date.now() - MAX_FINISHED_TODAY_COUNT * STOP_INTERVAL_MS;
+  const latestStartMs = nowMs - MAX_FINISHED_TODAY_COUNT * STOP_INTERVAL_MS;
   return (
     Math.min(shiftStart, latestStartMs) + (sequence - 1) * STOP_INTERVAL_MS
   );
 }
 
-function createOutcome(assignment) {
-  const startMs = getStartMs(assignment);
+function createOutcome(assignment, nowMs) {
+  const startMs = getStartMs(assignment, nowMs);
   const updatedAt = toTimestamp(startMs + STOP_DURATION_MS);
   const lineIds = assignment.cashLoadLines.map(line => line.id);
   const completion = {
@@ -59,7 +58,12 @@ function isDue({ date, collectorId, sequence }, today) {
  * Finishes the stops of past dates and some of today's, as their collectors
  * would. `signIn(login)` resolves to an API client.
  */
-export async function recordDemoWork({ assignments, today, signIn }) {
+export async function recordDemoWork({
+  assignments,
+  today,
+  signIn,
+  nowMs = Date.now(),
+}) {
   const clientsByLogin = new Map();
   for (const assignment of assignments.filter(item => isDue(item, today))) {
     const { id, collectorId } = assignment;
@@ -68,6 +72,6 @@ export async function recordDemoWork({ assignments, today, signIn }) {
     }
     await clientsByLogin
       .get(collectorId)
-      .patch(`/assignments/${id}`, createOutcome(assignment));
+      .patch(`/assignments/${id}`, createOutcome(assignment, nowMs));
   }
 }

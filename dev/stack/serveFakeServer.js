@@ -4,8 +4,8 @@ import { once } from 'node:events';
 import { renderLoginPage } from '../signIn/renderLoginPage.js';
 import { LOOPBACK_ADDRESS } from './ports.js';
 
-/** Serves `fakeServer` over HTTP, with a login page instead of single sign-on. */
-export async function serveFakeServer({ fakeServer, port }) {
+/** The HTTP routes of `fakeServer`, with a login page instead of single sign-on. */
+export function createHttpApp(fakeServer) {
   const app = new Hono();
 
   // The authorization code is the login itself, and PKCE is not checked.
@@ -36,7 +36,11 @@ export async function serveFakeServer({ fakeServer, port }) {
     }
     return fakeServer.fetch(c.req.raw);
   });
+  return app;
+}
 
+export async function serveFakeServer({ fakeServer, port }) {
+  const app = createHttpApp(fakeServer);
   const server = serve({ fetch: app.fetch, hostname: LOOPBACK_ADDRESS, port });
   await once(server, 'listening');
 }

@@ -4,6 +4,7 @@ const THIRD_PARTY_PATTERNS = [
   /^props\.pointerEvents is deprecated/,
   /^"shadow\*" style props are deprecated/,
   /^Animated: `useNativeDriver` is not supported/,
+  /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
 
 /** Appends the page's uncaught errors, console errors and warnings to `problems`. */

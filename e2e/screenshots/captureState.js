@@ -1,0 +1,77 @@
+import { collectConsoleProblems } from '../support/consoleProblems.js';
+import {
+  findAccessibilityProblems,
+  findLayoutProblems,
+} from '../support/scanPage.js';
+import { createDemoPhone } from './demoPhone.js';
+import { createDemoServer } from './demoServer.js';
+import { reachState } from './reachState.js';
+
+const REGULAR_PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 568 };
+const LAYOUT_DURATION_MS = 300;
+
+// Roles and contrast do not depend on size, so axe-core runs once per theme.
+export const VARIANTS = [
+  { viewport: REGULAR_PHONE, colorScheme: 'light', shouldRunAxe: true },
+  { viewport: REGULAR_PHONE, colorScheme: 'dark', shouldRunAxe: true },
+  { viewport: SMALL_PHONE, colorScheme: 'dark' },
+  { viewport: SMALL_PHONE, colorScheme: 'light' },
+  { viewport: SMALL_PHONE, colorScheme: 'light', fontScale: 2 },
+  { viewport: REGULAR_PHONE, colorScheme: 'dark', fontScale: 2 },
+];
+
+function getVariantName({ viewport, colorScheme, fontScale = 1 }) {
+  return `${viewport.width}x${viewport.height}-${colorScheme}-${fontScale * 100}`;
+}
+
+async function applyVariant(phone, { viewport, colorScheme, fontScale = 1 }) {
+  await phone.page.setViewportSize(viewport);
+  await phone.page.emulateMedia({ colorScheme });
+  await phone.setControls({ fontScale });
+  await phone.runClock(LAYOUT_DURATION_MS);
+}
+
+async function scanVariant(phone, { shouldRunAxe }) {
+  const accessibilityProblems = shouldRunAxe
+    ? await phone.runClockUntil(findAccessibilityProblems(phone.page))
+    : [];
+  return [...accessibilityProblems, ...(await findLayoutProblems(phone.page))];
+}
+
+/** Saves a screenshot of `state` in each variant, and resolves to the findings. */
+export async function captureState(
+  state,
+  { browser, previewUrl, outputDirectory, variants = VARIANTS },
+) {
+  const server = await createDemoServer();
+  const phone = await createDemoPhone({ browser, server });
+  const findings = [];
+  if (!state.logsErrors) {
+    collectConsoleProblems(phone.page, findings);
+  }
+
+  function saveScreenshot(suffix) {
+    const path = `${outputDirectory}/${state.name}.${suffix}.png`;
+    return phone.page.screenshot({ path, animations: 'disabled' });
+  }
+
+  try {
+    await reachState(state, { phone, server, previewUrl });
+    for (const variant of variants) {
+      const variantName = getVariantName(variant);
+      await applyVariant(phone, variant);
+      await phone
+        .getText(state.text)
+        .evaluate(element => element.scrollIntoViewIfNeeded(false));
+      await saveScreenshot(variantName);
+      const problems = await scanVariant(phone, variant);
+      findings.push(...problems.map(problem => `${variantName}: ${problem}`));
+    }
+  } catch (error) {
+    findings.push(error.message);
+    await saveScreenshot('failed');
+  }
+  await phone.page.context().close();
+  return [...new Set(findings)];
+}
