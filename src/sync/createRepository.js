@@ -77,12 +77,26 @@ export function createRepository({
     saveSnapshot(putRecords(nextSnapshot, 'notices', notices));
   }
 
+  /**
+   * The user can discard a write while its request is in flight. A newer write
+   * may then hold its `index`, and with it its storage entry.
+   */
+  function isStored(write) {
+    return getWrites().some(({ id }) => id === write.id);
+  }
+
   async function deleteWrite(write) {
+    if (!isStored(write)) {
+      return;
+    }
     await queueStorage.removeWrite(write);
     publishRecords({ writes: getWritesWithout(write) });
   }
 
   async function replaceWrite(write) {
+    if (!isStored(write)) {
+      return;
+    }
     await queueStorage.putWrite(write);
     publishRecords({
       writes: getWrites().map(other => (other.id === write.id ? write : other)),
