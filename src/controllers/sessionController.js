@@ -1,12 +1,14 @@
 import { isAuthorizedUser } from '@dropline/domain';
 import { getFailureCode } from '../api/errors';
 import {
+  selectIsSignedIn,
   selectQueuedWrites,
   selectSession,
   selectUnsavedWrites,
 } from '../store/selectors';
 import {
   launchFailed,
+  launchStarted,
   sessionOpened,
   signInFinished,
   signInStarted,
@@ -23,6 +25,9 @@ import {
 } from '../sync/storage/sessionStorage';
 import { requestNotificationPermission } from './notificationController';
 import { syncNow } from './syncController';
+
+// `access_denied` is the identity provider's refusal of the account.
+const ACCOUNT_REFUSAL_CODES = ['account_not_authorized', 'access_denied'];
 
 function openSession(storedSession, keys) {
   return async (dispatch, getState, dependencies) => {
@@ -44,8 +49,12 @@ function openSession(storedSession, keys) {
 
 function clearDevice() {
   return async (dispatch, getState, { services, storageMutex }) => {
-    await storageMutex.runExclusive(() => clearStoredData(services));
-    await services.notifications.cancelAll();
+    try {
+      await storageMutex.runExclusive(() => clearStoredData(services));
+    } finally {
+      // A reminder holds nothing of the user's, so a failure must not block sign-in.
+      await services.notifications.cancelAll().catch(() => {});
+    }
   };
 }
 
@@ -73,6 +82,7 @@ function restoreSession() {
  */
 export function launch() {
   return async dispatch => {
+    dispatch(launchStarted());
     try {
       await dispatch(restoreSession());
     } catch {
@@ -96,10 +106,9 @@ async function authenticate({ services, apiClient }) {
       : { errorCode: 'account_not_authorized' };
   } catch (error) {
     return {
-      errorCode:
-        error.code === 'account_not_authorized'
-          ? error.code
-          : getFailureCode(error),
+      errorCode: ACCOUNT_REFUSAL_CODES.includes(error.code)
+        ? 'account_not_authorized'
+        : getFailureCode(error),
     };
   }
 }
@@ -140,7 +149,11 @@ export function signIn() {
     try {
       await dispatch(startSession(session));
     } catch {
-      dispatch(signedOut('storage_failed'));
+      // An ended session stays open, because a sign-in from signed out clears its queue.
+      const finishSignIn = selectIsSignedIn(getState())
+        ? signInFinished
+        : signedOut;
+      dispatch(finishSignIn('storage_failed'));
       return;
     }
     dispatch(signInFinished());

@@ -53,6 +53,31 @@ function getStoredEntryCount() {
 }
 
 describe('sign-in', () => {
+  test("reports the identity provider's refusal as not authorized", async () => {
+    await device.run(signOut());
+    jest
+      .spyOn(services.signInBrowser, 'authorize')
+      .mockRejectedValue(
+        Object.assign(new Error('access_denied'), { code: 'access_denied' }),
+      );
+    await device.run(signIn());
+
+    expect(getSession().signInErrorCode).toBe('account_not_authorized');
+  });
+
+  test('keeps the queue of an ended session when the new tokens cannot be stored', async () => {
+    await skipOffline('stop-1');
+    server.revokeSessions();
+    await device.goOnline();
+    jest
+      .spyOn(services.secureStore, 'set')
+      .mockRejectedValueOnce(new Error('The keychain is locked'));
+    await device.run(signIn());
+    await device.run(signIn());
+
+    expect(getServerStatuses()[0]).toBe('skipped');
+  });
+
   test('reports offline without opening the browser', async () => {
     const otherDevice = await launchDevice(createFakeServices(server));
     const authorize = jest.spyOn(
@@ -89,6 +114,28 @@ describe('sign-in', () => {
 });
 
 describe('launch', () => {
+  test('reads the stored session once when a retry is still running', async () => {
+    const getSecret = jest
+      .spyOn(services.secureStore, 'get')
+      .mockRejectedValueOnce(new Error('The keychain is locked'));
+    await device.restart();
+    getSecret.mockClear().mockReturnValue(new Promise(() => {}));
+    await device.setAppState('active');
+    await device.setAppState('active');
+
+    expect(getSecret).toHaveBeenCalledTimes(1);
+  });
+
+  test('shows sign-in when reminders cannot be cancelled', async () => {
+    await device.run(signOut());
+    jest
+      .spyOn(services.notifications, 'cancelAll')
+      .mockRejectedValue(new Error('The notification service failed'));
+    await device.restart();
+
+    expect(getSession().status).toBe('signed_out');
+  });
+
   test('shows the cached day while the server does not answer', async () => {
     server.switches.delayMs = 60000;
     await device.restart();
@@ -257,6 +304,20 @@ describe('sign-out', () => {
     await sync;
 
     expect(getStoredEntryCount()).toBe(0);
+  });
+
+  test('stays signed out after a restart when the disk was full', async () => {
+    const diskError = new Error('The disk is full');
+    jest
+      .spyOn(services.keyValueStorage, 'removeItem')
+      .mockRejectedValueOnce(diskError);
+    jest
+      .spyOn(services.keyValueStorage, 'removeMany')
+      .mockRejectedValueOnce(diskError);
+    await device.run(signOut());
+    await device.restart();
+
+    expect(getSession().status).toBe('signed_out');
   });
 
   test('finishes an interrupted sign-out at the next launch', async () => {

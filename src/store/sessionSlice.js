@@ -16,6 +16,7 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
+    launchStarted: () => initialState,
     launchFailed: () => ({ ...initialState, status: 'launch_failed' }),
     signInStarted(state) {
       state.isSigningIn = true;
@@ -38,6 +39,7 @@ export const sessionSlice = createSlice({
 });
 
 export const {
+  launchStarted,
   launchFailed,
   signInStarted,
   signInFinished,

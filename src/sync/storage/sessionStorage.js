@@ -32,17 +32,33 @@ export function writeSession({ secureStore }, session) {
   );
 }
 
-/** Deletes the tokens, the queue, the settings and the cache with its key. */
+/**
+ * Deletes the tokens, the queue, the settings and the cache with its key. Every
+ * step runs even after another fails, so that a full disk leaves no usable session.
+ */
 export async function clearStoredData({
   keyValueStorage,
   secureStore,
   encryptedCache,
 }) {
-  await keyValueStorage.removeItem(SIGNED_IN_MARKER);
-  await secureStore.remove(SESSION_SECRET);
-  await secureStore.remove(KEYS_SECRET);
-  encryptedCache.reset(generateKey());
-  await keyValueStorage.removeMany(await keyValueStorage.getAllKeys());
+  const steps = [
+    () => keyValueStorage.removeItem(SIGNED_IN_MARKER),
+    () => secureStore.remove(SESSION_SECRET),
+    () => secureStore.remove(KEYS_SECRET),
+    () => encryptedCache.reset(generateKey()),
+    async () => keyValueStorage.removeMany(await keyValueStorage.getAllKeys()),
+  ];
+  const errors = [];
+  for (const runStep of steps) {
+    try {
+      await runStep();
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  if (errors.length > 0) {
+    throw errors[0];
+  }
 }
 
 /** Replaces all stored data with a new session, and returns its keys. */
