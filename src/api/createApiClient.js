@@ -48,12 +48,9 @@ export function createApiClient({ baseUrl, fetch, clock, onServerDate }) {
         `${method} ${path} got a ${status} response from another server`,
       );
     }
-    if (headers.has('Date')) {
-      onServerDate({
-        serverDateMs: Date.parse(headers.get('Date')),
-        sentAtMs,
-        receivedAtMs: clock.now(),
-      });
+    const serverDateMs = Date.parse(headers.get('Date'));
+    if (!Number.isNaN(serverDateMs)) {
+      onServerDate({ serverDateMs, sentAtMs, receivedAtMs: clock.now() });
     }
     if (!ok) {
       throw new ApiError({

@@ -28,6 +28,11 @@ export class SessionEndedError extends Error {
   }
 }
 
+/** The phone could not store a response or the new tokens. */
+export class StorageError extends Error {
+  name = 'StorageError';
+}
+
 /** A rejection is final; every other failure of a request is worth a retry. */
 export function isRejection(error) {
   return (
@@ -38,5 +43,8 @@ export function isRejection(error) {
 }
 
 export function getFailureCode(error) {
+  if (error instanceof StorageError) {
+    return 'storage_failed';
+  }
   return error instanceof UnreachableError ? 'offline' : 'server_error';
 }

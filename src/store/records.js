@@ -18,12 +18,22 @@ export const COLLECTION_NAMES = [
   'days',
 ];
 
-export function createEmptyRecords() {
-  return Object.fromEntries(COLLECTION_NAMES.map(name => [name, {}]));
+// `localeCompare` with options would build a collator for each comparison.
+const nameCollator = new Intl.Collator('en', { numeric: true });
+
+/** A collection has no prototype, because an id can be "constructor" or "__proto__". */
+export function indexById(recordList) {
+  const collection = Object.create(null);
+  for (const record of recordList) {
+    collection[record.id] = record;
+  }
+  return collection;
 }
 
-export function indexById(recordList) {
-  return Object.fromEntries(recordList.map(record => [record.id, record]));
+export function createEmptyRecords() {
+  return Object.fromEntries(
+    COLLECTION_NAMES.map(name => [name, indexById([])]),
+  );
 }
 
 export function groupBy(items, getKey) {
@@ -38,8 +48,15 @@ export function groupBy(items, getKey) {
   return groups;
 }
 
+export function compareByName(first, second) {
+  return nameCollator.compare(first.name, second.name);
+}
+
 export function putRecords(records, name, recordList) {
-  return { ...records, [name]: { ...records[name], ...indexById(recordList) } };
+  return {
+    ...records,
+    [name]: indexById([...Object.values(records[name]), ...recordList]),
+  };
 }
 
 export function filterRecords(records, name, shouldKeep) {

@@ -7,7 +7,7 @@ export const syncSlice = createSlice({
     isOffline: false,
     isSyncing: false,
     lastSyncAt: null,
-    /** @type {'offline' | 'server_error' | null} Why the last sync failed. */
+    /** @type {'offline' | 'server_error' | 'storage_failed' | null} Why the last sync failed. */
     errorCode: null,
     hasDownloadFailed: false,
     lastRejectedWrite: null,

@@ -144,7 +144,55 @@ describe('cached dates', () => {
   });
 });
 
+describe.each(['constructor', '__proto__'])('a stop with the id %s', id => {
+  const getStopIds = () =>
+    device.select(selectVisibleAssignments).map(stop => stop.id);
+
+  beforeEach(async () => {
+    server.putRecords({ assignments: [buildAssignment(1, { id })] });
+    await device.run(syncNow());
+  });
+
+  test('is cached', async () => {
+    await device.goOffline();
+    await device.restart();
+
+    expect(getStopIds()).toContain(id);
+  });
+
+  test('leaves the cache when it is removed', async () => {
+    server.deleteAssignment(id);
+    await device.run(syncNow());
+    await device.goOffline();
+    await device.restart();
+
+    expect(getStopIds()).not.toContain(id);
+  });
+});
+
+test('reports storage_failed when a download cannot be stored', async () => {
+  server.putRecords({
+    assignments: [buildAssignment(1, { instructions: 'Use the rear door.' })],
+  });
+  jest.spyOn(device.services.encryptedCache, 'set').mockImplementation(() => {
+    throw new Error('The disk is full');
+  });
+
+  expect(await device.run(syncNow())).toEqual({ errorCode: 'storage_failed' });
+});
+
 describe('time', () => {
+  test('ignores a Date header that is not a date', async () => {
+    device.services.connection.intercept(/^GET \/sync/, async sendRequest => {
+      const response = await sendRequest();
+      response.headers.set('Date', 'unknown');
+      return response;
+    });
+    await device.run(syncNow());
+
+    expect(device.select(selectToday)).toBe(TODAY);
+  });
+
   test("moves to the next day at midnight in the user's time zone", async () => {
     await resumeAfter(14 * HOUR_MS - MINUTE_MS);
     expect(device.select(selectToday)).toBe(TODAY);

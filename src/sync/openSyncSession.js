@@ -2,7 +2,11 @@ import { isAuthorizedUser } from '@dropline/domain';
 import isEqual from 'fast-deep-equal';
 import { addAccessToken } from '../api/createApiClient';
 import { createSessionClient } from '../api/createSessionClient';
-import { SessionEndedError, UnreachableError } from '../api/errors';
+import {
+  SessionEndedError,
+  StorageError,
+  UnreachableError,
+} from '../api/errors';
 import { selectSyncDates } from '../store/selectors';
 import { sessionChanged } from '../store/sessionSlice';
 import { connectionChanged } from '../store/syncSlice';
@@ -58,9 +62,13 @@ export function openSyncSession({
   }
 
   function runExclusive(operation) {
-    return storageMutex.runExclusive(() => {
+    return storageMutex.runExclusive(async () => {
       assertOpen();
-      return operation();
+      try {
+        return await operation();
+      } catch (cause) {
+        throw new StorageError('A storage operation failed', { cause });
+      }
     });
   }
 

@@ -42,8 +42,8 @@ export function StopsBanners() {
 
 function ConnectionBanner({ style }) {
   const isOffline = useSelector(state => selectSync(state).isOffline);
-  const hasFailed = useSelector(
-    state => selectSync(state).errorCode === 'server_error',
+  const hasFailed = useSelector(state =>
+    ['server_error', 'storage_failed'].includes(selectSync(state).errorCode),
   );
   const syncedAt = useSelector(selectDateSyncedAt);
   const waitingCount = useSelector(state => selectQueuedWrites(state).length);
