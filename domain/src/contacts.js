@@ -1,3 +1,4 @@
+import { MAX_PHONE_LENGTH } from './constants.js';
 import { isSupervisor } from './permissions.js';
 import { trimToNull } from './text.js';
 import { isStaleWrite } from './timestamps.js';
@@ -5,7 +6,7 @@ import { isStaleWrite } from './timestamps.js';
 const MIN_PHONE_DIGIT_COUNT = 7;
 const MAX_PHONE_DIGIT_COUNT = 15;
 const PHONE_PATTERN =
-  /^(\(?\+?[\d\s()./\u2010-\u2015-]+)(?:[,;\s]*(?:x|ext\.?|extension|#|,)[:\s]*(\d{1,8}))?$/i;
+  /^(\(?\+?[\d\s()./\u2010-\u2015-]+)(?:[,;\s]*(?:x|ext\.?|extension|[#,;])[:\s]*(\d{1,8}))?$/i;
 // Phone books wrap a copied number in invisible text-direction marks.
 const DIRECTION_MARK_PATTERN = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const EMAIL_PATTERN = /^[^\s@,;<>()]+@[^\s@,;<>().]+(\.[^\s@,;<>().]+)+$/;
@@ -15,9 +16,9 @@ const EMAIL_PATTERN = /^[^\s@,;<>()]+@[^\s@,;<>().]+(\.[^\s@,;<>().]+)+$/;
  * extension after a pause (`2175550142,12`), or `null` for an invalid number.
  */
 export function getDialString(phone) {
-  const match = PHONE_PATTERN.exec(
-    phone.replace(DIRECTION_MARK_PATTERN, '').trim(),
-  );
+  const text = phone.replace(DIRECTION_MARK_PATTERN, '').trim();
+  // The pattern takes quadratic time on a long run of spaces.
+  const match = text.length <= MAX_PHONE_LENGTH && PHONE_PATTERN.exec(text);
   if (!match) {
     return null;
   }

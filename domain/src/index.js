@@ -9,4 +9,5 @@ export * from './openingHours.js';
 export * from './permissions.js';
 export * from './reorder.js';
 export * from './skipReasons.js';
+export { toStorableText } from './text.js';
 export * from './timestamps.js';

@@ -1,3 +1,4 @@
+import { toStorableText } from '@dropline/domain';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import {
@@ -20,6 +21,7 @@ export function TextField({
   label,
   error,
   hasError = Boolean(error),
+  onChangeText,
   onFocus,
   onBlur,
   style,
@@ -39,6 +41,7 @@ export function TextField({
         cursorColor={colors.primary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={2}
+        onChangeText={text => onChangeText(toStorableText(text))}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);
