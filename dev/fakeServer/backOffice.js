@@ -15,6 +15,7 @@ const NEW_ASSIGNMENT = {
 
 function normalizeLine(line, assignmentId) {
   return {
+    position: null,
     denomination: 0,
     quantity: 0,
     unit: line.kind === 'coin' ? 'roll' : null,

@@ -12,10 +12,11 @@ const MAX_VALUE_CENTS = 9_999_999;
 const CHECKBOX_WIDTH = 24;
 const QUANTITY_HEADINGS = { roll: 'Rolls', bag: 'Bags' };
 
-/** Mixed coin units do not fit either, because they share one heading. */
+/** Coin does not fit without a position, or with mixed units under one heading. */
 export function canFitColumns(lines) {
   return lines.every(
     line =>
+      line.position !== null &&
       line.position.length <= MAX_POSITION_LENGTH &&
       line.quantity <= MAX_QUANTITY &&
       getLineValueCents(line) <= MAX_VALUE_CENTS &&

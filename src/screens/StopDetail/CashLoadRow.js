@@ -58,7 +58,7 @@ function LineSummary({ line }) {
         )
       }
     >
-      <Text variant="bodyStrong">{line.position}</Text>
+      <Text variant="bodyStrong">{line.position ?? formatLineName(line)}</Text>
       {!isCan && (
         <Text variant="secondary" isTabular>
           {formatLineQuantity(line)}

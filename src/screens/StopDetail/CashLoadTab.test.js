@@ -30,6 +30,7 @@ test.each([
   ['Can at Machine 1, Swap: yes', buildCanLine('line')],
   ['Can at Machine 1, Swap: no', buildCanLine('line', { swap: false })],
   ['Coin Hopper, 5 rolls of $0.25, $50.00', buildCoinLine('line')],
+  ['Coin, 5 rolls of $0.25, $50.00', buildCoinLine('line', { position: null })],
   [
     'Coin Hopper, 1 bag of $0.25, $50.00',
     buildCoinLine('line', { unit: 'bag', quantity: 1 }),

@@ -12,7 +12,7 @@ const KIND_NAMES = {
 
 /** Returns a name that stands without its table, such as "Cassette A". */
 export function formatLineName({ kind, position }) {
-  return `${KIND_NAMES[kind]} ${position}`;
+  return position ? `${KIND_NAMES[kind]} ${position}` : KIND_NAMES[kind];
 }
 
 /** Returns "100 × $20.00" for a cassette and "5 rolls of $0.25" for coin. */
