@@ -1,4 +1,4 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, Platform, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radii, spacing } from '../theme';
@@ -12,14 +12,16 @@ import { Text } from './Text';
 export function Dialog({ title, message, actions, onRequestClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
+  // While a modal fades out, iOS can neither present the next dialog nor close
+  // the sheet below, and the screen then ignores every tap.
+  const shouldFade = !useReducedMotion() && Platform.OS !== 'ios';
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      animationType={shouldFade ? 'fade' : 'none'}
       onRequestClose={onRequestClose}
     >
       <View
