@@ -11,6 +11,7 @@ import {
   selectRemainingStopCounts,
 } from '../store/selectors';
 import { spacing } from '../theme';
+import { getErrorMessage } from '../utils/errorMessages';
 import { formatCount } from '../utils/formatNumber';
 import { createSearchMatcher, toSearchKey } from '../utils/searchText';
 import { Amount } from './Amount';
@@ -21,6 +22,7 @@ import { ListRow } from './ListRow';
 import { useConfirm, useToast } from './OverlayProvider';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
+import { CompactTextScope } from './Text';
 
 /**
  * Moves `assignments`, the pending stops of one date, to the collector that the
@@ -51,13 +53,19 @@ export function ReassignSheet({ assignments, isVisible, onClose }) {
     if (!isConfirmed) {
       return;
     }
+    closeSheet();
     const assignmentIds = assignments.map(assignment => assignment.id);
-    const { errorCode } = await runController(
+    const { errorCode, reassignedCount } = await runController(
       reassignAssignments(assignmentIds, id),
     );
     if (!errorCode) {
-      closeSheet();
       showToast({ tone: 'success', title: `${subject} reassigned to ${name}` });
+    } else if (reassignedCount > 0) {
+      showToast({
+        tone: 'warning',
+        title: `${reassignedCount} of ${subject} reassigned to ${name}`,
+        message: getErrorMessage(errorCode),
+      });
     }
   }
 
@@ -96,7 +104,9 @@ function CashTotal({ assignments }) {
   const lines = assignments.flatMap(assignment => assignment.cashLoadLines);
   return (
     <ListRow overline="Cash to hand over" hasDivider={false}>
-      <Amount cents={getReplenishmentTotalCents(lines)} variant="total" />
+      <CompactTextScope>
+        <Amount cents={getReplenishmentTotalCents(lines)} variant="total" />
+      </CompactTextScope>
     </ListRow>
   );
 }

@@ -90,20 +90,27 @@ export function reopenAssignment(assignmentId) {
   return changeStatus(assignmentId, 'pending');
 }
 
-/** Reassigns in the given order, and stops at the first error. */
+/**
+ * Reassigns in the given order. A stop that can no longer move does not hold back
+ * the others. Resolves to `{ reassignedCount }` and the first `errorCode`, if any.
+ */
 export function reassignAssignments(assignmentIds, collectorId) {
   return async dispatch => {
+    const errorCodes = [];
     for (const assignmentId of assignmentIds) {
-      const result = await dispatch(
+      const { errorCode } = await dispatch(
         updateAssignment(assignmentId, assignment =>
           assignment.collectorId === collectorId ? null : { collectorId },
         ),
       );
-      if (result.errorCode) {
-        return result;
+      if (errorCode) {
+        errorCodes.push(errorCode);
       }
     }
-    return {};
+    return {
+      reassignedCount: assignmentIds.length - errorCodes.length,
+      errorCode: errorCodes[0],
+    };
   };
 }
 

@@ -36,3 +36,8 @@ export function formatMinutes(minutes) {
   }
   return remainder === 0 ? `${hours} h` : `${hours} h ${remainder} min`;
 }
+
+/** Returns "7 of 14". */
+export function formatProgress(doneCount, totalCount) {
+  return `${formatInteger(doneCount)} of ${formatInteger(totalCount)}`;
+}

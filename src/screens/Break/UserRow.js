@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Avatar, ListRow, Tag, Text, WrappingRow } from '../../components';
+import { PickerRow, Tag, Text, WrappingRow } from '../../components';
 import { spacing } from '../../theme';
 import { joinParts } from '../../utils/formatText';
 import { formatAllowanceLeft, ON_LUNCH_TAG } from './breakLabels';
@@ -26,24 +26,16 @@ export function UserRow({ user, isSelected, onPress }) {
     : 'Inactive account';
   const reviewTags = getReviewTags(day);
   return (
-    <ListRow
-      role="radio"
+    <PickerRow
       label={joinParts(
         user.name,
         subtitle,
         day.openBreak && ON_LUNCH_TAG.label,
         ...reviewTags.map(({ label }) => label),
       )}
-      aria-checked={isSelected}
-      leading={
-        isSelected ? (
-          <Avatar icon="check" variant="primary" />
-        ) : (
-          <Avatar name={user.name} />
-        )
-      }
+      name={user.name}
+      isSelected={isSelected}
       onPress={onPress}
-      style={styles.row}
     >
       <WrappingRow trailing={day.openBreak && <Tag {...ON_LUNCH_TAG} />}>
         <Text variant="rowTitle">{user.name}</Text>
@@ -61,12 +53,11 @@ export function UserRow({ user, isSelected, onPress }) {
           ))}
         </View>
       )}
-    </ListRow>
+    </PickerRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.xs },
   tags: {
     marginTop: spacing.xs,
     flexDirection: 'row',

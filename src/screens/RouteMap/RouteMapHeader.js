@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
-import { RootHeader } from '../../components';
+import { RootHeader, ScopeSwitcher } from '../../components';
 import {
+  selectIsSupervisor,
   selectPendingAssignments,
   selectSelectedDate,
   selectToday,
@@ -23,5 +24,10 @@ function selectSubtitle(state) {
 }
 
 export function RouteMapHeader() {
-  return <RootHeader title="Map" subtitle={useSelector(selectSubtitle)} />;
+  const isSupervisor = useSelector(selectIsSupervisor);
+  return (
+    <RootHeader title="Map" subtitle={useSelector(selectSubtitle)}>
+      {isSupervisor && <ScopeSwitcher />}
+    </RootHeader>
+  );
 }

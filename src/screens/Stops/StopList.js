@@ -4,23 +4,30 @@ import { StyleSheet } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from '../../components';
 import { useManualSync } from '../../hooks/useManualSync';
-import {
-  selectFilteredAssignments,
-  selectStopFilters,
-} from '../../store/selectors';
+import { selectStopFilters } from '../../store/selectors';
 import { searchAndFiltersCleared } from '../../store/stopFiltersSlice';
 import { spacing } from '../../theme';
+import { CollectorHeading } from './CollectorHeading';
+import { isHeading, selectStopListItems } from './selectStopListItems';
 import { StopRow } from './StopRow';
 import { useScrollToCurrentStop } from './useScrollToCurrentStop';
 
 const NO_POSITION_MAINTENANCE = { disabled: true };
 
 function getItemKey(item) {
-  return item.id;
+  return isHeading(item) ? `heading/${item}` : item.id;
+}
+
+function getItemType(item) {
+  return isHeading(item) ? 'heading' : 'stop';
 }
 
 function renderItem({ item }) {
-  return <StopRow assignment={item} />;
+  return isHeading(item) ? (
+    <CollectorHeading collectorId={item} />
+  ) : (
+    <StopRow assignment={item} />
+  );
 }
 
 export function StopList() {
@@ -32,17 +39,18 @@ export function StopList() {
 const MemoizedFilteredList = memo(FilteredList);
 
 function FilteredList({ filters }) {
-  const assignments = useSelector(
-    state => selectFilteredAssignments(state, filters),
+  const items = useSelector(
+    state => selectStopListItems(state, filters),
     shallowEqual,
   );
   const { refreshControl } = useManualSync();
-  const scrollProps = useScrollToCurrentStop(assignments, filters);
+  const scrollProps = useScrollToCurrentStop(items, filters);
   return (
     <FlashList
       {...scrollProps}
       testID="stop-list"
-      data={assignments}
+      data={items}
+      getItemType={getItemType}
       keyExtractor={getItemKey}
       renderItem={renderItem}
       ListEmptyComponent={NoMatchState}
@@ -50,7 +58,7 @@ function FilteredList({ filters }) {
       maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={isHeading(items[0]) ? undefined : styles.content}
     />
   );
 }

@@ -2,11 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { IconButton, RootHeader, SearchField } from '../../components';
+import {
+  IconButton,
+  RootHeader,
+  ScopeSwitcher,
+  SearchField,
+} from '../../components';
 import {
   selectActiveFilterCount,
   selectDateLoadState,
   selectDayProgress,
+  selectIsSupervisor,
   selectSearchQuery,
   selectSelectedDate,
   selectToday,
@@ -14,7 +20,7 @@ import {
 import { searchQueryChanged } from '../../store/stopFiltersSlice';
 import { spacing } from '../../theme';
 import { formatDate, formatRelativeDay } from '../../utils/formatDate';
-import { formatInteger } from '../../utils/formatNumber';
+import { formatProgress } from '../../utils/formatNumber';
 import { joinParts } from '../../utils/formatText';
 import { DatePicker } from './DatePicker';
 import { DayProgressBar } from './DayProgressBar';
@@ -26,14 +32,14 @@ export function StopsHeader() {
   const today = useSelector(selectToday);
   const isReady = useSelector(state => selectDateLoadState(state) === 'ready');
   const { statuses, doneCount, stopCount } = useSelector(selectDayProgress);
+  const isSupervisor = useSelector(selectIsSupervisor);
   const [isPickingDate, setIsPickingDate] = useState(false);
 
   const hasProgress = isReady && stopCount > 0;
   const title = formatRelativeDay(date, today);
   const subtitle = joinParts(
     formatDate(date),
-    hasProgress &&
-      `${formatInteger(doneCount)} of ${formatInteger(stopCount)} done`,
+    hasProgress && `${formatProgress(doneCount, stopCount)} done`,
   );
 
   return (
@@ -52,6 +58,7 @@ export function StopsHeader() {
           />
         }
       >
+        {isSupervisor && <ScopeSwitcher />}
         <DayProgressBar statuses={hasProgress ? statuses : []} />
         <View style={styles.searchRow}>
           <StopSearchField />

@@ -10,6 +10,7 @@ import {
   selectScope,
 } from '../../store/selectors';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme';
+import { isHeading } from './selectStopListItems';
 
 // A third of the way down, which leaves the previous stop in view.
 const CURRENT_ROW_VIEW_POSITION = 0.33;
@@ -66,7 +67,8 @@ export function useScrollToCurrentStop(items, filters) {
     previousRef.current = next;
 
     const isNewList = previous?.filters !== filters || previous.scope !== scope;
-    const isNarrowed = isNewList && items.length < stopCount;
+    const isNarrowed =
+      isNewList && items.filter(item => !isHeading(item)).length < stopCount;
     const index = isNarrowed
       ? -1
       : items.findIndex(({ id }) => id === currentId);

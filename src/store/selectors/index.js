@@ -6,4 +6,5 @@ export * from './sessionSelectors';
 export * from './stopDetailSelectors';
 export * from './stopListSelectors';
 export * from './syncSelectors';
+export * from './teamSelectors';
 export * from './timeSelectors';

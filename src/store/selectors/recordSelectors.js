@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { groupBy } from '../records';
+import { compareByName, groupBy } from '../records';
 
 const EMPTY_LIST = [];
 
@@ -22,10 +22,6 @@ function createGroupSelector(collectionName, field) {
     collection => groupBy(Object.values(collection), record => record[field]),
   );
   return (state, key) => selectGroups(state).get(key) ?? EMPTY_LIST;
-}
-
-function compareByName(first, second) {
-  return first.name.localeCompare(second.name, 'en', { numeric: true });
 }
 
 function createSortedByNameSelector(selectGroup) {
