@@ -35,17 +35,21 @@ export function solveRoute(input, search = DEFAULT_SEARCH) {
   const getScore = route => scheduleRoute(problem, route).score;
   let bestRoute = createInitialRoute(problem);
 
-  function searchWith(improver) {
-    const route = findBestRoute(problem, improver, random, search);
+  function searchWith(improver, maxRunCount) {
+    const route = findBestRoute(problem, improver, random, {
+      ...search,
+      maxRunCount,
+    });
     if (getScore(route) < getScore(bestRoute) - TOLERANCE) {
       bestRoute = route;
     }
   }
 
   if (input.durationMatrix.length > 2) {
-    searchWith(createOnTimeImprover(problem, random));
+    searchWith(createOnTimeImprover(problem, random), search.maxRunCount);
     if (getScore(bestRoute) >= problem.latePenalty) {
-      searchWith(createLateCountImprover(problem));
+      // These runs are several times slower, so they get half the budget.
+      searchWith(createLateCountImprover(problem), search.maxRunCount / 2);
     }
   }
   return { order: Array.from(bestRoute.subarray(1, -1)) };
