@@ -226,6 +226,18 @@ describe('contacts', () => {
     expect(await getContactNames()).toEqual(['Office']);
   });
 
+  it("accepts a crew's offline edit after an export has repeated their previous one", async () => {
+    await editContactAsCrew();
+    await putContact({ name: 'Crew' });
+
+    await server.collector.patch('/contacts/contact', {
+      name: 'Offline',
+      updatedAt: getTimestamp('09:30'),
+    });
+
+    expect(await getContactNames()).toEqual(['Offline']);
+  });
+
   it('does not restore a deleted contact', async () => {
     await putContact();
     await server.collector.delete('/contacts/contact');

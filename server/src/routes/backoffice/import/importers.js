@@ -96,10 +96,19 @@ function mergeContact(record, stored, { now }) {
     (stored.deletedAt !== null ||
       stored.exportedHash === exportedHash ||
       isStaleWrite(stored, updatedAt));
+  if (isIgnored) {
+    return { row: stored };
+  }
+  // A copy of a crew's own edit is not a new edit, and must not defeat their next one.
+  const isCopy =
+    stored && record.updatedAt === null && hasSameFields(fields, stored);
   return {
-    row: isIgnored
-      ? stored
-      : { ...fields, updatedAt, updatedBy: null, exportedHash },
+    row: {
+      ...fields,
+      updatedAt: isCopy ? stored.updatedAt : updatedAt,
+      updatedBy: isCopy ? stored.updatedBy : null,
+      exportedHash,
+    },
   };
 }
 
