@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { lockBackOfficeWrites } from '../src/db/locks.js';
 import {
   createAssignment,
@@ -150,6 +150,54 @@ it('serves the crews while more batches wait than the pool has connections', asy
 
   expect(response.status).toBe(200);
 });
+
+describe.each([
+  {
+    table: 'assignments',
+    path: '/assignments/stop',
+    body: { collectorId: 'otherCollector' },
+  },
+  { table: 'contacts', path: '/contacts/contact', body: { name: 'New' } },
+])(
+  'more writes than connections wait for locked $table',
+  ({ table, path, body }) => {
+    let batch;
+    let writes;
+
+    beforeEach(async () => {
+      await server.backOffice.putRecords({
+        assignments: [createAssignment()],
+        contacts: [createContact()],
+      });
+      const clients = await addSupervisors(20);
+      batch = await openTransaction(server.db, tx =>
+        tx.execute(sql`select from ${sql.identifier(table)} for no key update`),
+      );
+      writes = clients.map(client => client.patch(path, body));
+      return async () => {
+        await batch.commit();
+        await Promise.all(writes);
+      };
+    });
+
+    it("serves another user's write meanwhile", async () => {
+      const response = await server.collector.post('/breaks', {
+        id: 'break',
+        startAt: getTimestamp('09:00'),
+      });
+
+      expect(response.status).toBe(201);
+    });
+
+    it('applies the writes once the lock is released', async () => {
+      await server.collector.sync();
+
+      await batch.commit();
+
+      expect(new Set(await getSortedStatuses(writes))).toEqual(new Set([200]));
+    });
+  },
+);
 
 it('has no deadlock between reorders, reassignments, batches and the feed', async () => {
   const stops = createAssignments(8);

@@ -5,6 +5,7 @@ import {
 } from '@dropline/domain';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { isAnyOf, runTransaction } from '../db/database.js';
+import { definePreparedQuery } from '../db/preparedQueries.js';
 import {
   organizations,
   sessions,
@@ -126,9 +127,8 @@ export async function revokeUserSessions(db, { orgId, userIds }) {
     .where(and(eq(sessions.orgId, orgId), isAnyOf(sessions.userId, userIds)));
 }
 
-/** Prepares the query that every request runs: a valid access token's account. */
-export function prepareAccountLookup(db) {
-  const query = db
+const selectAccountByToken = definePreparedQuery('select_account', db =>
+  db
     .select(accountColumns)
     .from(sessionTokens)
     .innerJoin(sessions, eq(sessions.id, sessionTokens.sessionId))
@@ -142,14 +142,14 @@ export function prepareAccountLookup(db) {
         eq(sessionTokens.accessTokenHash, sql.placeholder('accessTokenHash')),
         gt(sessionTokens.issuedAt, sql.placeholder('minIssuedAt')),
       ),
-    )
-    .prepare('find_account_by_access_token');
+    ),
+);
 
-  return async function findAccountByAccessToken(accessToken, now) {
-    const [account] = await query.execute({
-      accessTokenHash: computeHash(accessToken),
-      minIssuedAt: addMilliseconds(now, -ACCESS_TOKEN_LIFETIME_MS),
-    });
-    return account;
-  };
+/** Returns undefined unless `accessToken` is valid at `now`. */
+export async function findAccountByAccessToken(db, { accessToken, now }) {
+  const [account] = await selectAccountByToken(db, {
+    accessTokenHash: computeHash(accessToken),
+    minIssuedAt: addMilliseconds(now, -ACCESS_TOKEN_LIFETIME_MS),
+  });
+  return account;
 }

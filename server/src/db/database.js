@@ -1,11 +1,24 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
+import pRetry from 'p-retry';
 import pg from 'pg';
+import { isRowLockedError } from './errors.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
-// A Drizzle instance caches column names, so each connection keeps its own.
+// The retries end before the app's request timeout of 15 s.
+const ROW_LOCK_RETRY_OPTIONS = {
+  shouldRetry: ({ error }) => isRowLockedError(error),
+  retries: Infinity,
+  minTimeout: 10,
+  maxTimeout: 1000,
+  maxRetryTime: 12_000,
+  randomize: true,
+};
+
+// Column names and prepared queries are cached by Drizzle instance, so each
+// connection keeps its own.
 const databasesByClient = new WeakMap();
 
 export function wrapClient(client) {
@@ -41,17 +54,26 @@ export function createDatabase({ databaseUrl, databasePoolSize }, logger) {
   return wrapClient(pool);
 }
 
-/**
- * Runs `callback(tx)` in a transaction. Use it in place of `db.transaction`,
- * which never releases its connection when BEGIN fails.
- */
-export async function runTransaction(db, callback, options) {
+async function attemptTransaction(db, callback, options) {
   const client = await db.$client.connect();
+  const tx = wrapClient(client);
   try {
-    return await wrapClient(client).transaction(callback, options);
+    return await tx.transaction(() => callback(tx), options);
   } finally {
     client.release();
   }
+}
+
+/**
+ * Runs `callback(tx)` in a transaction. Use it in place of `db.transaction`,
+ * which never releases its connection when BEGIN fails. If a `noWait` lock
+ * fails, it rolls back, waits without a connection and runs `callback` again.
+ */
+export function runTransaction(db, callback, options) {
+  return pRetry(
+    () => attemptTransaction(db, callback, options),
+    ROW_LOCK_RETRY_OPTIONS,
+  );
 }
 
 /** Like Drizzle's `inArray`, with one parameter however many values there are. */

@@ -11,12 +11,18 @@ const NETWORK_ERROR_CODES = new Set([
 ]);
 
 // Connection exception, transaction rollback, insufficient resources, operator
-// intervention, read-only transaction, and a database closed to connections.
-const TRANSIENT_SQLSTATE = /^((08|40|53|57)...|25006|55000)$/;
+// intervention, read-only transaction, a database closed to connections, and a
+// row that stayed locked.
+const TRANSIENT_SQLSTATE = /^((08|40|53|57)...|25006|55000|55P03)$/;
+const LOCK_NOT_AVAILABLE_SQLSTATE = '55P03';
 
 // node-postgres gives these errors no code.
 const CONNECTION_ERROR_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+
+export function isRowLockedError(error) {
+  return error.cause?.code === LOCK_NOT_AVAILABLE_SQLSTATE;
+}
 
 /** Tells whether a retry of the same query can succeed later. */
 export function isDatabaseUnavailableError(error) {

@@ -7,6 +7,9 @@ import { sql } from 'drizzle-orm';
 //   2. row locks: contacts, then assignments, each in order of id
 //   3. lockCollector
 //   4. lockEventFeedForAppend
+//
+// A batch holds its row locks for seconds. Other requests lock rows with
+// `noWait`, so that those that wait for a batch cannot occupy the whole pool.
 
 function getLockKey(...names) {
   return sql`hashtextextended(${JSON.stringify(names)}, 0)`;

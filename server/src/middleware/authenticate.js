@@ -4,7 +4,7 @@ import {
   MS_PER_MINUTE,
 } from '@dropline/domain';
 import { updateLastSeenAt } from '../auth/accounts.js';
-import { prepareAccountLookup } from '../auth/sessions.js';
+import { findAccountByAccessToken } from '../auth/sessions.js';
 import { ApiError } from '../http/errors.js';
 import { findActiveApiKey } from '../organizations/apiKeys.js';
 import { createRateLimiter } from './rateLimit.js';
@@ -28,12 +28,14 @@ function isLastSeenOutdated({ lastSeenAt }, now) {
 
 /** Requires an active user's access token. Sets `user`, `organization` and `orgId`. */
 export function createRequireUser({ db, config }) {
-  const findAccountByAccessToken = prepareAccountLookup(db);
   const countRequest = createRateLimiter(config.rateLimitPerCaller);
 
   return async function requireUser(c, next) {
     const now = c.get('now');
-    const account = await findAccountByAccessToken(getBearerToken(c), now);
+    const account = await findAccountByAccessToken(db, {
+      accessToken: getBearerToken(c),
+      now,
+    });
     if (!isAuthorizedUser(account?.user)) {
       throw new ApiError('unauthorized');
     }

@@ -25,7 +25,11 @@ function createBodyError(message) {
   return createValidationError([{ path: '', message }]);
 }
 
-async function readJson(c, maxSize) {
+function readBytes(c, maxSize) {
+  // Node enforces Content-Length, and `bodyLimit` builds a costly web stream.
+  if (Number(c.req.header('Content-Length')) <= maxSize) {
+    return c.req.arrayBuffer();
+  }
   const limitBody = bodyLimit({
     maxSize,
     onError() {
@@ -34,9 +38,12 @@ async function readJson(c, maxSize) {
       });
     },
   });
+  return limitBody(c, () => c.req.arrayBuffer());
+}
+
+async function readJson(c, maxSize) {
   try {
-    const bytes = await limitBody(c, () => c.req.arrayBuffer());
-    return JSON.parse(utf8Decoder.decode(bytes));
+    return JSON.parse(utf8Decoder.decode(await readBytes(c, maxSize)));
   } catch (error) {
     throw error instanceof ApiError
       ? error

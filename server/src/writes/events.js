@@ -1,6 +1,10 @@
 import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 import { runTransaction } from '../db/database.js';
 import { lockEventFeedForAppend, lockEventFeedForRead } from '../db/locks.js';
+import {
+  createPlaceholders,
+  definePreparedQuery,
+} from '../db/preparedQueries.js';
 import { events } from '../db/schema/index.js';
 
 // Transactions take event ids in one order and may commit in another. Writers
@@ -9,15 +13,30 @@ import { events } from '../db/schema/index.js';
 
 const { orgId: orgIdColumn, ...eventColumns } = getTableColumns(events);
 
+const insertEvent = definePreparedQuery('insert_event', tx =>
+  tx
+    .insert(events)
+    .values(
+      createPlaceholders(
+        'orgId',
+        'type',
+        'actorId',
+        'occurredAt',
+        'receivedAt',
+        'record',
+      ),
+    ),
+);
+
 /** Call this last in a transaction, because readers wait for its commit. */
 export async function appendEvents(tx, { orgId, now }, newEvents) {
   if (newEvents.length === 0) {
     return;
   }
   await lockEventFeedForAppend(tx, orgId);
-  await tx
-    .insert(events)
-    .values(newEvents.map(event => ({ ...event, orgId, receivedAt: now })));
+  for (const event of newEvents) {
+    await insertEvent(tx, { actorId: null, ...event, orgId, receivedAt: now });
+  }
 }
 
 /** Returns the events after `cursor`, which is the id of an event or "0". */

@@ -1,5 +1,9 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import * as v from 'valibot';
+import {
+  createPlaceholders,
+  definePreparedQuery,
+} from '../db/preparedQueries.js';
 import { idempotencyRecords } from '../db/schema/index.js';
 import { ApiError } from '../http/errors.js';
 import { validateHeaders } from '../middleware/validate.js';
@@ -38,28 +42,37 @@ export function getIdempotentRequest(c) {
   };
 }
 
-export async function findStoredResponse(
-  tx,
-  { orgId, userId, key, requestHash },
-) {
-  const [record] = await tx
+const selectRecord = definePreparedQuery('select_idempotency_record', tx =>
+  tx
     .select()
     .from(idempotencyRecords)
     .where(
       and(
-        eq(idempotencyRecords.orgId, orgId),
-        eq(idempotencyRecords.userId, userId),
-        eq(idempotencyRecords.key, key),
+        eq(idempotencyRecords.orgId, sql.placeholder('orgId')),
+        eq(idempotencyRecords.userId, sql.placeholder('userId')),
+        eq(idempotencyRecords.key, sql.placeholder('key')),
       ),
-    );
-  if (record && record.requestHash !== requestHash) {
+    ),
+);
+
+const insertRecord = definePreparedQuery('insert_idempotency_record', tx =>
+  tx
+    .insert(idempotencyRecords)
+    .values(
+      createPlaceholders(...Object.keys(getTableColumns(idempotencyRecords))),
+    ),
+);
+
+export async function findStoredResponse(tx, request) {
+  const [record] = await selectRecord(tx, request);
+  if (record && record.requestHash !== request.requestHash) {
     throw new ApiError('idempotency_key_reused');
   }
   return record && { status: record.responseStatus, body: record.responseBody };
 }
 
 export async function storeResponse(tx, request, { status, body, now }) {
-  await tx.insert(idempotencyRecords).values({
+  await insertRecord(tx, {
     ...request,
     responseStatus: status,
     responseBody: body,

@@ -48,7 +48,10 @@ async function insertHistory(db, today, dayCount) {
   await pLimit(availableParallelism()).map(createRange(dayCount), index =>
     copyDay(db, today, addDays(today, index - dayCount)),
   );
-  await db.$client.query('vacuum analyze');
+  // Autovacuum would have analyzed only the tables that have rows.
+  await db.$client.query(
+    'vacuum analyze users, routes, locations, equipment, contacts, assignments, cash_load_lines, breaks',
+  );
   await db.$client.query('checkpoint');
 }
 

@@ -1,6 +1,10 @@
 import { getDoneLineIds } from '@dropline/domain';
 import { and, eq, getTableColumns, max, ne, sql } from 'drizzle-orm';
 import { hasAnyKey, hasKey, isAnyOf } from '../../db/database.js';
+import {
+  createPlaceholders,
+  definePreparedQuery,
+} from '../../db/preparedQueries.js';
 import { assignments, cashLoadLines } from '../../db/schema/index.js';
 
 const {
@@ -15,19 +19,26 @@ const {
   ...lineColumns
 } = getTableColumns(cashLoadLines);
 
-/** Returns `rows` with their `cashLoadLines` nested, in the back office's order. */
-export async function attachCashLoadLines(tx, orgId, rows) {
-  const linesByAssignmentId = new Map(rows.map(row => [row.id, []]));
-  const lines = await tx
+const KEY_PLACEHOLDERS = createPlaceholders('orgId', 'id');
+
+const selectLines = definePreparedQuery('select_cash_load_lines', tx =>
+  tx
     .select(lineColumns)
     .from(cashLoadLines)
     .where(
       and(
-        eq(lineOrgId, orgId),
-        isAnyOf(cashLoadLines.assignmentId, [...linesByAssignmentId.keys()]),
+        eq(lineOrgId, sql.placeholder('orgId')),
+        isAnyOf(cashLoadLines.assignmentId, sql.placeholder('assignmentIds')),
       ),
     )
-    .orderBy(lineIndex);
+    .orderBy(lineIndex),
+);
+
+/** Returns `rows` with their `cashLoadLines` nested, in the back office's order. */
+export async function attachCashLoadLines(tx, orgId, rows) {
+  const linesByAssignmentId = new Map(rows.map(row => [row.id, []]));
+  const assignmentIds = [...linesByAssignmentId.keys()];
+  const lines = await selectLines(tx, { orgId, assignmentIds });
   for (const line of lines) {
     linesByAssignmentId.get(line.assignmentId).push(line);
   }
@@ -37,15 +48,18 @@ export async function attachCashLoadLines(tx, orgId, rows) {
   }));
 }
 
-async function lockAssignmentsWhere(tx, orgId, condition) {
-  const rows = await tx
+function buildLockQuery(tx, condition) {
+  return tx
     .select(assignmentColumns)
     .from(assignments)
     .where(condition)
     .orderBy(assignments.id)
-    .for('no key update');
-  return attachCashLoadLines(tx, orgId, rows);
+    .for('no key update', { noWait: true });
 }
+
+const lockAssignmentRow = definePreparedQuery('lock_assignment', tx =>
+  buildLockQuery(tx, hasKey(assignments, KEY_PLACEHOLDERS)),
+);
 
 function isInCollectorDay({ orgId, collectorId, date }) {
   return and(
@@ -57,17 +71,15 @@ function isInCollectorDay({ orgId, collectorId, date }) {
 
 /** Locks and returns one assignment with its lines, or undefined. */
 export async function lockAssignment(tx, key) {
-  const [assignment] = await lockAssignmentsWhere(
-    tx,
-    key.orgId,
-    hasKey(assignments, key),
-  );
+  const rows = await lockAssignmentRow(tx, key);
+  const [assignment] = await attachCashLoadLines(tx, key.orgId, rows);
   return assignment;
 }
 
 /** Locks and returns the assignments of `{ orgId, collectorId, date }`. */
-export function lockCollectorDay(tx, day) {
-  return lockAssignmentsWhere(tx, day.orgId, isInCollectorDay(day));
+export async function lockCollectorDay(tx, day) {
+  const rows = await buildLockQuery(tx, isInCollectorDay(day));
+  return attachCashLoadLines(tx, day.orgId, rows);
 }
 
 export async function listAssignmentsByDate(tx, { orgId, date }) {
@@ -100,49 +112,47 @@ export async function hasOtherStopInProgress(tx, orgId, { id, collectorId }) {
   return count > 0;
 }
 
-/** Stores the fields that a crew can change, and the `done` flags. */
-export async function saveAssignment(tx, orgId, assignment) {
-  const {
-    id,
-    collectorId,
-    sequence,
-    status,
-    skipReason,
-    discrepancyNote,
-    startedAt,
-    completedAt,
-    updatedAt,
-    updatedBy,
-  } = assignment;
-  await tx
+const updateCrewFields = definePreparedQuery('update_assignment', tx =>
+  tx
     .update(assignments)
-    .set({
-      collectorId,
-      sequence,
-      status,
-      skipReason,
-      discrepancyNote,
-      startedAt,
-      completedAt,
-      updatedAt,
-      updatedBy,
-    })
-    .where(hasKey(assignments, { orgId, id }));
+    .set(
+      createPlaceholders(
+        'collectorId',
+        'sequence',
+        'status',
+        'skipReason',
+        'discrepancyNote',
+        'startedAt',
+        'completedAt',
+        'updatedAt',
+        'updatedBy',
+      ),
+    )
+    .where(hasKey(assignments, KEY_PLACEHOLDERS)),
+);
 
-  const isDone = isAnyOf(
-    cashLoadLines.id,
-    getDoneLineIds(assignment.cashLoadLines),
-  );
-  await tx
+const updateDoneFlags = definePreparedQuery('update_done_flags', tx => {
+  const isDone = isAnyOf(cashLoadLines.id, sql.placeholder('doneLineIds'));
+  return tx
     .update(cashLoadLines)
     .set({ done: isDone })
     .where(
       and(
-        eq(lineOrgId, orgId),
-        eq(cashLoadLines.assignmentId, id),
+        eq(lineOrgId, sql.placeholder('orgId')),
+        eq(cashLoadLines.assignmentId, sql.placeholder('id')),
         sql`${cashLoadLines.done} <> (${isDone})`,
       ),
     );
+});
+
+/** Stores the fields that a crew can change, and the `done` flags. */
+export async function saveAssignment(tx, orgId, assignment) {
+  await updateCrewFields(tx, { ...assignment, orgId });
+  await updateDoneFlags(tx, {
+    orgId,
+    id: assignment.id,
+    doneLineIds: getDoneLineIds(assignment.cashLoadLines),
+  });
 }
 
 /** Numbers the assignments from 1, in the order of `ids`. */

@@ -19,7 +19,7 @@ async function lockContact(tx, key) {
     .select({ contact: contactColumns, deletedAt })
     .from(contacts)
     .where(hasKey(contacts, key))
-    .for('no key update');
+    .for('no key update', { noWait: true });
   return { contact: row?.contact, isDeleted: Boolean(row?.deletedAt) };
 }
 
