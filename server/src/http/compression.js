@@ -21,7 +21,8 @@ export async function sendCompressedJson(c, json) {
   c.header('Content-Type', 'application/json');
   c.header('Vary', 'Accept-Encoding');
   if (!acceptsGzip(c)) {
-    return c.body(json);
+    // A string would be scanned twice: for its length, and to encode it.
+    return c.body(Buffer.from(json));
   }
   const compressedJson = await gzipAsync(json, {
     level: constants.Z_BEST_SPEED,

@@ -4,11 +4,13 @@ import {
   createSecretKey,
   randomBytes,
 } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 
 const ALGORITHM = 'aes-256-gcm';
 const NONCE_BYTE_COUNT = 12;
 const TAG_BYTE_COUNT = 16;
 const CIPHER_OPTIONS = { authTagLength: TAG_BYTE_COUNT };
+const MAX_CACHED_CODE_COUNT = 20_000;
 
 /** Binds a ciphertext to its row, so that it cannot be copied to another. */
 function getAssociatedData({ orgId, locationId }) {
@@ -21,6 +23,13 @@ function getAssociatedData({ orgId, locationId }) {
  */
 export function createAlarmCodeCipher(keyBytes) {
   const key = createSecretKey(keyBytes);
+  // Every phone downloads the same codes once a minute. A changed code has a
+  // new ciphertext, so an entry is never out of date.
+  const plaintextCache = new LRUCache({
+    max: MAX_CACHED_CODE_COUNT,
+    memoMethod: (cacheKey, staleValue, { context }) =>
+      decryptUncached(context.encryptedAlarmCode, context.location),
+  });
 
   function encrypt(alarmCode, location) {
     if (alarmCode === null) {
@@ -37,11 +46,7 @@ export function createAlarmCodeCipher(keyBytes) {
     ]).toString('base64');
   }
 
-  /** Returns undefined if the code was encrypted with another key. */
-  function decrypt(encryptedAlarmCode, location) {
-    if (encryptedAlarmCode === null) {
-      return null;
-    }
+  function decryptUncached(encryptedAlarmCode, location) {
     const bytes = Buffer.from(encryptedAlarmCode, 'base64');
     const nonce = bytes.subarray(0, NONCE_BYTE_COUNT);
     const ciphertext = bytes.subarray(NONCE_BYTE_COUNT, -TAG_BYTE_COUNT);
@@ -54,6 +59,17 @@ export function createAlarmCodeCipher(keyBytes) {
     } catch {
       return undefined;
     }
+  }
+
+  /** Returns undefined if the code was encrypted with another key. */
+  function decrypt(encryptedAlarmCode, location) {
+    if (encryptedAlarmCode === null) {
+      return null;
+    }
+    const cacheKey = `${encryptedAlarmCode}\0${location.orgId}\0${location.locationId}`;
+    return plaintextCache.memo(cacheKey, {
+      context: { encryptedAlarmCode, location },
+    });
   }
 
   return { encrypt, decrypt };

@@ -25,3 +25,12 @@ it("does not decrypt another location's code", () => {
     }),
   ).toBeUndefined();
 });
+
+it('does not return a cached code for another location', () => {
+  const encryptedAlarmCode = cipher.encrypt('0042', LOCATION);
+  cipher.decrypt(encryptedAlarmCode, LOCATION);
+
+  expect(
+    cipher.decrypt(encryptedAlarmCode, { ...LOCATION, locationId: 'other' }),
+  ).toBeUndefined();
+});

@@ -191,6 +191,31 @@ describe('records', () => {
     );
   });
 
+  it('keeps JSON syntax in the fields around an alarm code as text', async () => {
+    const text = '{"id":"a","alarmCode":"b" $& \\';
+    const fields = { id: text, alarmCode: text, accessNotes: text };
+    await server.backOffice.putRecords({
+      locations: [createLocation(fields)],
+      assignments: [createAssignment({ locationId: text })],
+    });
+
+    expect((await server.collector.sync()).locations).toMatchObject([fields]);
+  });
+
+  it('returns the new alarm code after a change', async () => {
+    await server.backOffice.putRecords({
+      locations: [createLocation({ alarmCode: '0042' })],
+      assignments: [createAssignment()],
+    });
+    await server.collector.sync();
+
+    await server.backOffice.putRecords({
+      locations: [createLocation({ alarmCode: '0043' })],
+    });
+
+    expect((await server.collector.sync()).locations[0].alarmCode).toBe('0043');
+  });
+
   it('omits only the alarm code when the key has changed', async () => {
     await server.backOffice.putRecords({
       locations: [createLocation({ alarmCode: '0042#' })],

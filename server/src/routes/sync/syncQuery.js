@@ -85,9 +85,9 @@ function buildSyncQuery(filters) {
           changed_in_version as "changedInVersion"
         from day_lines order by assignment_id, line_index`)} as "cashLoadLines",
       ${aggregateAsJson(`
-        select id, name, account_type as "accountType", frequency, route_id as "routeId",
-          address, lat, lng, hours, encrypted_alarm_code as "alarmCode",
-          access_notes as "accessNotes",
+        select id, encrypted_alarm_code as "alarmCode", name,
+          account_type as "accountType", frequency, route_id as "routeId",
+          address, lat, lng, hours, access_notes as "accessNotes",
           coalesce(time_zone, (table organization)) as "timeZone",
           service_duration_minutes as "serviceDurationMinutes",
           ${formatTimestamp('updated_at')} as "updatedAt"
