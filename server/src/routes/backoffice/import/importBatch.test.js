@@ -45,6 +45,18 @@ it('changes nothing when the same records are sent again', async () => {
   expect(await dumpDatabase(server.db)).toBe(expectedDump);
 });
 
+it('keeps the version of a load with a quantity of -0.0 that is sent again', async () => {
+  const cashLoadLines = [createCassette({ quantity: 0 })];
+  const rawBody = JSON.stringify({
+    assignments: [createAssignment({ cashLoadLines })],
+  }).replace('"quantity":0', '"quantity":-0.0');
+  await server.backOffice.send('PUT', '/backoffice/records', { rawBody });
+
+  await server.backOffice.send('PUT', '/backoffice/records', { rawBody });
+
+  expect((await server.backOffice.getAssignment()).cashLoadVersion).toBe(1);
+});
+
 it('counts created, updated and unchanged records', async () => {
   await putBatch({ assignments: createAssignments(3) });
   const assignments = createAssignments(6);

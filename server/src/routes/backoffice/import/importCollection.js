@@ -16,9 +16,11 @@ import { upsertRows } from './upsertRows.js';
  *   upsert. Each change is `{ row, stored }`.
  */
 
+/** `===` equates -0, which some exports write, with the 0 that is stored for it. */
 export function hasSameFields(fields, stored) {
-  return Object.entries(fields).every(([name, value]) =>
-    isDeepStrictEqual(value, stored[name]),
+  return Object.entries(fields).every(
+    ([name, value]) =>
+      value === stored[name] || isDeepStrictEqual(value, stored[name]),
   );
 }
 

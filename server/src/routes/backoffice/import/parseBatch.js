@@ -28,7 +28,24 @@ function deleteBlankFields(value, depth) {
   }
 }
 
+/** Unknown fields are ignored, so misnamed collections would store nothing silently. */
+function checkCollectionNames(body) {
+  const hasCollection = COLLECTION_NAMES.some(name => name in body);
+  const hasOtherData = Object.values(body).some(
+    value => typeof value === 'object' && value !== null,
+  );
+  if (hasOtherData && !hasCollection) {
+    throwIfAnyIssue([
+      {
+        path: '',
+        message: `must contain one of ${COLLECTION_NAMES.join(', ')}`,
+      },
+    ]);
+  }
+}
+
 function getCollections(body) {
+  checkCollectionNames(body);
   deleteBlankFields(body, 1);
   const collections = Object.fromEntries(
     COLLECTION_NAMES.map(name => [name, body[name] ?? []]),

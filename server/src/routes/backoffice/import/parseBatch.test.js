@@ -267,6 +267,18 @@ describe('invalid input', () => {
     expect((await putBatch([createRoute()])).status).toBe(400);
   });
 
+  it.each([{ Routes: [] }, { records: { routes: [] } }])(
+    'rejects %j, which names no collection',
+    async batch => {
+      const { body } = await server.backOffice.put(
+        '/backoffice/records',
+        batch,
+      );
+
+      expect(body.message).toMatch(/must contain one of users, routes/);
+    },
+  );
+
   it('rejects 10,001 records with 413', async () => {
     expect(
       (
