@@ -21,8 +21,7 @@ export async function sendCompressedJson(c, json) {
   c.header('Content-Type', 'application/json');
   c.header('Vary', 'Accept-Encoding');
   if (!acceptsGzip(c)) {
-    // A string would be scanned twice: for its length, and to encode it.
-    return c.body(Buffer.from(json));
+    return c.body(json);
   }
   const compressedJson = await gzipAsync(json, {
     level: constants.Z_BEST_SPEED,

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@dropline/domain';
+import { addDays, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@dropline/domain';
 import moment from 'moment-timezone';
 import * as v from 'valibot';
 import { findTimeZoneName } from '../utils/time.js';
@@ -36,7 +36,12 @@ function isUsableId(id) {
   return !/^(\s*|\.\.?)$|\p{Cc}/u.test(id);
 }
 
+/** `Date` reads an impossible day, such as February 30, as a day of the next month. */
 function isSupportedDate(text) {
+  return SUPPORTED_YEAR.test(text) && addDays(text, 0) === text;
+}
+
+function isSupportedTimestamp(text) {
   return (
     SUPPORTED_YEAR.test(text) &&
     moment.utc(text, moment.ISO_8601, true).isValid()
@@ -114,7 +119,10 @@ export const dateSchema = v.pipe(
 export const timestampSchema = v.pipe(
   v.string(),
   v.isoTimestamp('must be an ISO 8601 timestamp, such as 2027-01-15T14:30:00Z'),
-  v.check(isSupportedDate, 'must be a real time in the years 1900 to 2999'),
+  v.check(
+    isSupportedTimestamp,
+    'must be a real time in the years 1900 to 2999',
+  ),
   v.transform(text => moment.utc(text, moment.ISO_8601).toISOString()),
 );
 

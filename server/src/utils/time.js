@@ -1,4 +1,9 @@
-import { getWorkDate, MS_PER_HOUR } from '@dropline/domain';
+import {
+  addMilliseconds,
+  getWorkDate,
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+} from '@dropline/domain';
 import moment from 'moment-timezone';
 
 export const MS_PER_DAY = 24 * MS_PER_HOUR;
@@ -14,7 +19,15 @@ export function findTimeZoneName(name) {
 
 /** Returns `YYYY-MM-DDTHH:mm` on the wall clock of `timeZone`. */
 export function toLocalDateTime(timestamp, timeZone) {
-  return moment.tz(Date.parse(timestamp), timeZone).format('YYYY-MM-DDTHH:mm');
+  // Every request calls this, and building a moment costs many times more.
+  const minutesBehindUtc = moment.tz
+    .zone(timeZone)
+    .utcOffset(Date.parse(timestamp));
+  const localTime = addMilliseconds(
+    timestamp,
+    -minutesBehindUtc * MS_PER_MINUTE,
+  );
+  return localTime.slice(0, 'YYYY-MM-DDTHH:mm'.length);
 }
 
 export function fromLocalDateTime(localDateTime, timeZone) {
