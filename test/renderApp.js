@@ -10,10 +10,11 @@ import {
   flushPromises,
   signInDevice,
 } from './testDevice';
+import { WINDOW_SIZE } from './windowDimensions';
 
 // Jest has no native view to report these, and nothing renders without them.
 export const WINDOW_METRICS = {
-  frame: { x: 0, y: 0, width: 390, height: 844 },
+  frame: { x: 0, y: 0, ...WINDOW_SIZE },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 

@@ -1,4 +1,5 @@
 import { TEST_NOW } from './factories';
+import { setFontScale } from './windowDimensions';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -6,6 +7,8 @@ jest.mock('react-native-keyboard-controller', () =>
 require('@shopify/flash-list/jestSetup');
 
 beforeEach(() => {
+  // React Native's mock reports a font scale of 2.
+  setFontScale(1);
   jest.useFakeTimers({
     now: new Date(TEST_NOW),
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
