@@ -67,6 +67,20 @@ test('keeps the seconds of a time that was not changed', async () => {
   });
 });
 
+test('accepts a start in the minute in which another break ended', async () => {
+  const app = await openBreakTab({
+    breaks: [buildBreak('08:15', '08:25:40'), buildBreak('09:00', '09:10')],
+  });
+  await press(/^Edit break 09:00/);
+
+  await pickTime('Start', '08:25');
+  await saveWithNote();
+
+  expect(app.server.database.breaks.get('break-09:00').startAt).toBe(
+    toTestTimestamp('08:25:40'),
+  );
+});
+
 test('puts a time before dayStartTime on the next calendar date', async () => {
   jest.setSystemTime(new Date(toTestTimestamp('02:00', TOMORROW)));
   const app = await openEditSheet({

@@ -1,8 +1,16 @@
-import { getLocalDateTimeOnWorkDate } from '@dropline/domain';
+import {
+  MS_PER_MINUTE,
+  addMilliseconds,
+  getLocalDateTimeOnWorkDate,
+} from '@dropline/domain';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { editBreak } from '../../controllers/breakController';
-import { selectOrganization, selectUser } from '../../store/selectors';
+import {
+  selectBreaks,
+  selectOrganization,
+  selectUser,
+} from '../../store/selectors';
 import { formatTime } from '../../utils/formatDate';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { fromLocalDateTime } from '../../utils/time';
@@ -28,6 +36,7 @@ export function useBreakForm(breakRecord) {
   const dispatch = useDispatch();
   const { timeZone } = useSelector(selectUser);
   const { dayStartTime } = useSelector(selectOrganization);
+  const breaks = useSelector(selectBreaks);
   const [draft, setDraft] = useState(EMPTY_DRAFT);
   const [errorCode, setErrorCode] = useState(null);
 
@@ -57,13 +66,28 @@ export function useBreakForm(breakRecord) {
     );
   }
 
+  /** A start in the minute in which another break ended takes that end's seconds. */
+  function toStartTimestamp(time) {
+    const startAt = toWorkDateTimestamp(time);
+    const adjacentBreak = breaks.find(
+      ({ id, userId, endAt }) =>
+        id !== breakRecord.id &&
+        userId === breakRecord.userId &&
+        endAt > startAt &&
+        endAt < addMilliseconds(startAt, MS_PER_MINUTE),
+    );
+    return adjacentBreak?.endAt ?? startAt;
+  }
+
   /** Resolves to whether the edit was stored. */
   async function submit() {
     // An unchanged time is left out, because `HH:mm` has lost its seconds.
     const times = Object.fromEntries(
       changedTimeFields.map(field => [
         field,
-        toWorkDateTimestamp(values[field]),
+        field === 'startAt'
+          ? toStartTimestamp(values.startAt)
+          : toWorkDateTimestamp(values.endAt),
       ]),
     );
     const result = await dispatch(
