@@ -36,7 +36,7 @@ export function Banner({
         style,
       ]}
     >
-      {icon && <Icon name={icon} size={20} color={tone} />}
+      {icon && !isLargeText && <Icon name={icon} size={20} color={tone} />}
       <View style={[styles.body, !isLargeText && styles.bodyRow]}>
         <View
           accessible
@@ -66,7 +66,11 @@ export function Banner({
             onPress={action.onPress}
             style={[styles.action, isLargeText && styles.actionBelow]}
           >
-            <Text variant="controlStrong" color={tone} align="center">
+            <Text
+              variant="controlStrong"
+              color={tone === 'neutral' ? 'primary' : tone}
+              align="center"
+            >
               {action.label}
             </Text>
           </Touchable>
@@ -106,7 +110,7 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   action: {
     minWidth: sizes.touchTarget,
-    maxWidth: '40%',
+    maxWidth: '50%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
     justifyContent: 'center',

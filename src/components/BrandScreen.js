@@ -1,9 +1,4 @@
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, {
   Circle,
@@ -13,17 +8,19 @@ import Svg, {
   Rect,
   Stop,
 } from 'react-native-svg';
-import { COMPACT_MAX_FONT_SCALE, spacing, useColors } from '../theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { spacing, useColors } from '../theme';
 import { Text } from './Text';
 
 const LOGO_SIZE = 96;
+const SMALL_LOGO_SIZE = 48;
 
 /** The gradient and logo of launch and sign-in, with `children` at the bottom. */
 export function BrandScreen({ children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  // Large text needs the tagline's room for the message and the buttons.
-  const hasTagline = useWindowDimensions().fontScale <= COMPACT_MAX_FONT_SCALE;
+  // Large text needs the room of the logo and the tagline for its message.
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.screen, { backgroundColor: colors.brand }]}>
       <Gradient />
@@ -35,18 +32,18 @@ export function BrandScreen({ children }) {
           { paddingBottom: insets.bottom + spacing.lg },
         ]}
       >
-        <View style={styles.identity}>
-          <Logo />
+        <View style={[styles.identity, isLargeText && styles.identityRow]}>
+          <Logo size={isLargeText ? SMALL_LOGO_SIZE : LOGO_SIZE} />
           <Text
             role="heading"
             variant="display"
             color="onHeader"
             allowFontScaling={false}
-            style={styles.name}
+            style={!isLargeText && styles.name}
           >
             Dropline
           </Text>
-          {hasTagline && (
+          {!isLargeText && (
             <Text variant="reading" color="onHeaderSecondary" align="center">
               {'Your route, your cash load\nand the way in at every stop.'}
             </Text>
@@ -74,10 +71,10 @@ function Gradient() {
   );
 }
 
-function Logo() {
+function Logo({ size }) {
   const { brand, badge, onHeader } = useColors();
   return (
-    <Svg aria-hidden width={LOGO_SIZE} height={LOGO_SIZE} viewBox="0 0 96 96">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 96 96">
       <Rect width="96" height="96" rx="26" fill={onHeader} />
       <Path
         d="M27 69h27a10.5 10.5 0 0 0 0-21H42a10.5 10.5 0 0 1 0-21h18"
@@ -109,5 +106,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
+  identityRow: { flexDirection: 'row', gap: spacing.md },
   name: { marginTop: spacing.lg },
 });

@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { radii, sizes, spacing, useColors } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -15,7 +16,10 @@ const VARIANT_COLORS = {
   text: { content: 'primary' },
 };
 
-/** `label` is the visible text; `accessibilityLabel` replaces it for screen readers. */
+/**
+ * `label` is the visible text; `accessibilityLabel` replaces it for screen
+ * readers. Large text takes the room of the icons.
+ */
 export function Button({
   label,
   accessibilityLabel = label,
@@ -30,6 +34,7 @@ export function Button({
 }) {
   assertLabel('Button', label);
   const colors = useColors();
+  const hasIcons = !useIsLargeText();
   const { background, content } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -47,7 +52,9 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {icon && !isLoading && <Icon name={icon} size={20} color={content} />}
+      {hasIcons && icon && !isLoading && (
+        <Icon name={icon} size={20} color={content} />
+      )}
       <Text
         variant={isCompact ? 'bodyStrong' : 'rowTitle'}
         color={content}
@@ -56,7 +63,9 @@ export function Button({
       >
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={20} color={content} />}
+      {hasIcons && trailingIcon && (
+        <Icon name={trailingIcon} size={20} color={content} />
+      )}
     </Touchable>
   );
 }

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { radii, spacing, useColors } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -7,11 +8,17 @@ import { Text } from './Text';
 /** Fills and centers in its parent. `action` holds the props of a `Button`. */
 export function EmptyState({ icon, tone = 'primary', title, message, action }) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      <View style={[styles.circle, { backgroundColor: colors[`${tone}Tint`] }]}>
-        <Icon name={icon} size={44} color={tone} />
-      </View>
+      {/* With large text, the picture would push the action out of view. */}
+      {!isLargeText && (
+        <View
+          style={[styles.circle, { backgroundColor: colors[`${tone}Tint`] }]}
+        >
+          <Icon name={icon} size={44} color={tone} />
+        </View>
+      )}
       <Text role="heading" variant="subheading" align="center">
         {title}
       </Text>
@@ -43,5 +50,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  action: { marginTop: spacing.sm },
+  action: { minWidth: 136, marginTop: spacing.sm },
 });

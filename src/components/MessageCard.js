@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { makeStyles, radii, shadows, spacing, useColors } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -21,6 +22,7 @@ export function MessageCard({
 }) {
   const styles = useStyles();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   useAnnouncement([title, message].filter(Boolean).join(' '));
   return (
     <View
@@ -30,7 +32,7 @@ export function MessageCard({
       style={[styles.edge, { backgroundColor: colors[tone] }]}
     >
       <View style={styles.card}>
-        <Icon name={icon} size={24} color={tone} />
+        {!isLargeText && <Icon name={icon} size={24} color={tone} />}
         <View style={styles.texts}>
           <Text variant="bodyStrong">{title}</Text>
           {message ? <Text variant="secondary">{message}</Text> : null}

@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, sizes, spacing } from '../theme';
+import { CompactTextScope } from './Text';
 
 const ACTION_BAR_HEIGHT = sizes.button + 2 * spacing.md;
 
@@ -50,7 +51,7 @@ export function BottomActionBar({ children }) {
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}>
-        {children}
+        <CompactTextScope>{children}</CompactTextScope>
       </View>
     </KeyboardStickyView>
   );

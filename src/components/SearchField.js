@@ -64,6 +64,7 @@ export function SearchField({
 
 const useStyles = makeStyles(() => ({
   field: {
+    height: sizes.touchTarget,
     paddingLeft: spacing.md,
     borderRadius: radii.pill,
     flexDirection: 'row',
@@ -72,7 +73,7 @@ const useStyles = makeStyles(() => ({
   input: {
     flex: 1,
     minWidth: 0,
-    height: sizes.touchTarget,
+    alignSelf: 'stretch',
     paddingHorizontal: spacing.sm,
     paddingVertical: 0,
     outlineStyle: 'solid',

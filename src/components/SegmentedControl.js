@@ -1,5 +1,6 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, {
+  clamp,
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
@@ -14,6 +15,9 @@ import {
 } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Three labels fill a window of this width at font scale 1. */
+const MIN_WINDOW_WIDTH = 320;
 
 const VARIANT_COLORS = {
   header: {
@@ -40,6 +44,11 @@ export function SegmentedControl({
   const styles = useStyles();
   const colors = useColors();
   const { track, indicator, text, selectedText } = VARIANT_COLORS[variant];
+  const maxFontScale = clamp(
+    useWindowDimensions().width / MIN_WINDOW_WIDTH,
+    1,
+    COMPACT_MAX_FONT_SCALE,
+  );
   const widthPercent = 100 / options.length;
   const leftPercent =
     widthPercent * options.findIndex(option => option.value === value);
@@ -71,7 +80,7 @@ export function SegmentedControl({
               color={option.value === value ? selectedText : text}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScale}
             >
               {option.label}
             </Text>

@@ -10,7 +10,7 @@ import {
   useColors,
 } from '../theme';
 import { OverlayHost } from './OverlayProvider';
-import { Text } from './Text';
+import { CompactTextScope, Text } from './Text';
 
 const BACKDROP_OPACITY = 0.55;
 
@@ -120,7 +120,11 @@ function SheetContent({
       ) : (
         children
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={styles.footer}>
+          <CompactTextScope>{footer}</CompactTextScope>
+        </View>
+      )}
     </>
   );
 }
