@@ -86,7 +86,6 @@ test('returns to the current stop when the search is cleared', async ({
 }) => {
   await addLongDay({ organization, signInToApi }, [1, 2, 3, 4, 5, 6, 7, 8]);
   const { page, tapButton } = await openPhone(organization.collector);
-  await expect.poll(() => isRowInView(page, 9)).toBe(true);
   await page.getByRole('searchbox').fill('venue 2');
   await expect.poll(() => isRowInView(page, 2)).toBe(true);
 

@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from '../../components';
 import { useManualSync } from '../../hooks/useManualSync';
-import { selectStopFilters } from '../../store/selectors';
 import { searchAndFiltersCleared } from '../../store/stopFiltersSlice';
 import { spacing } from '../../theme';
 import { CollectorHeading } from './CollectorHeading';
+import { ListCell } from './ListCell';
 import { isHeading, selectStopListItems } from './selectStopListItems';
 import { StopRow } from './StopRow';
 import { useScrollToCurrentStop } from './useScrollToCurrentStop';
@@ -15,7 +15,7 @@ import { useScrollToCurrentStop } from './useScrollToCurrentStop';
 const NO_POSITION_MAINTENANCE = { disabled: true };
 
 function getItemKey(item) {
-  return isHeading(item) ? `heading/${item}` : item.id;
+  return isHeading(item) ? `heading/${item.collectorId}` : item;
 }
 
 function getItemType(item) {
@@ -24,41 +24,48 @@ function getItemType(item) {
 
 function renderItem({ item }) {
   return isHeading(item) ? (
-    <CollectorHeading collectorId={item} />
+    <CollectorHeading collectorId={item.collectorId} />
   ) : (
-    <StopRow assignment={item} />
+    <StopRow assignmentId={item} />
   );
+}
+
+function getContentStyle(items) {
+  if (items.length === 0) {
+    return styles.empty;
+  }
+  // A heading brings its own spacing.
+  return isHeading(items[0]) ? undefined : styles.content;
 }
 
 export function StopList() {
-  // A keystroke shows at once, and the rows follow in a render that the next one can interrupt.
-  const filters = useDeferredValue(useSelector(selectStopFilters));
-  return <MemoizedFilteredList filters={filters} />;
+  // FlashList mutates its layouts while it renders, and throws if React discards
+  // that render. Its data must not come from `useDeferredValue` or a transition.
+  const items = useSelector(selectStopListItems);
+  const { listRef, onLoad } = useScrollToCurrentStop(items);
+  return <MemoizedItemList items={items} listRef={listRef} onLoad={onLoad} />;
 }
 
-const MemoizedFilteredList = memo(FilteredList);
+const MemoizedItemList = memo(ItemList);
 
-function FilteredList({ filters }) {
-  const items = useSelector(
-    state => selectStopListItems(state, filters),
-    shallowEqual,
-  );
+function ItemList({ items, listRef, onLoad }) {
   const { refreshControl } = useManualSync();
-  const scrollProps = useScrollToCurrentStop(items, filters);
   return (
     <FlashList
-      {...scrollProps}
+      ref={listRef}
+      onLoad={onLoad}
       testID="stop-list"
       data={items}
       getItemType={getItemType}
       keyExtractor={getItemKey}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       ListEmptyComponent={NoMatchState}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={isHeading(items[0]) ? undefined : styles.content}
+      contentContainerStyle={getContentStyle(items)}
     />
   );
 }
@@ -80,4 +87,5 @@ function NoMatchState() {
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.md },
+  empty: { flexGrow: 1 },
 });

@@ -20,21 +20,22 @@ import {
 } from '../../theme';
 import { selectStopRow } from './selectStopRow';
 
-export const StopRow = memo(function StopRowContent({ assignment }) {
+/** A longer name takes the whole width, and the status goes below it. */
+const MAX_INLINE_NAME_LENGTH = 28;
+
+export const StopRow = memo(function StopRowContent({ assignmentId }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const row = useSelector(
-    state => selectStopRow(state, assignment),
+    state => selectStopRow(state, assignmentId),
     shallowEqual,
   );
   if (!row) {
     return null;
   }
 
-  const { id, status, sequence } = assignment;
-  const { location, isCurrent, isFinished } = row;
-  const openStop = () =>
-    navigation.navigate('StopDetail', { assignmentId: id });
+  const { status, sequence, location, isCurrent, isFinished } = row;
+  const openStop = () => navigation.navigate('StopDetail', { assignmentId });
 
   return (
     <View
@@ -47,7 +48,11 @@ export const StopRow = memo(function StopRowContent({ assignment }) {
             <Text
               variant="rowTitle"
               color={isFinished ? 'textSecondary' : 'text'}
-              style={styles.name}
+              style={[
+                styles.name,
+                location.name.length > MAX_INLINE_NAME_LENGTH &&
+                  styles.longName,
+              ]}
             >
               {location.name}
             </Text>
@@ -154,6 +159,7 @@ const useStyles = makeStyles(({ colors }) => ({
     columnGap: spacing.sm,
   },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  longName: { flexBasis: '100%' },
   detail: { marginTop: 2, flexDirection: 'row', gap: spacing.xs },
   detailIcon: { marginTop: 1 },
   detailText: { flex: 1 },

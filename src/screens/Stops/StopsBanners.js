@@ -2,7 +2,11 @@ import { isDateReadOnly, summarizeDailyCashLoad } from '@dropline/domain';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Banner, useAmountVisibility } from '../../components';
+import {
+  Banner,
+  CompactTextScope,
+  useAmountVisibility,
+} from '../../components';
 import { openDate } from '../../controllers/syncController';
 import {
   selectDateSyncedAt,
@@ -30,12 +34,14 @@ export function StopsBanners() {
       keyboardShouldPersistTaps="handled"
       style={styles.banners}
     >
-      <ConnectionBanner style={styles.banner} />
-      <UnsavedWritesBanner style={styles.banner} />
-      <OtherDateStopBanner style={styles.banner} />
-      <ChangeNotices style={styles.banner} />
-      <PastDateBanner style={styles.banner} />
-      <AllDoneBanner style={styles.banner} />
+      <CompactTextScope>
+        <ConnectionBanner style={styles.banner} />
+        <UnsavedWritesBanner style={styles.banner} />
+        <OtherDateStopBanner style={styles.banner} />
+        <ChangeNotices style={styles.banner} />
+        <PastDateBanner style={styles.banner} />
+        <AllDoneBanner style={styles.banner} />
+      </CompactTextScope>
     </ScrollView>
   );
 }

@@ -1,33 +1,48 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { compareByName, groupBy } from '../../store/records';
 import {
+  REUSE_EQUAL_RESULT,
   selectFilteredAssignments,
   selectScope,
   selectUsersById,
 } from '../../store/selectors';
 
-/** A heading is a collector's id, and every other item is an assignment. */
+/** A heading is `{ collectorId }`, and every other item is an assignment's id. */
 export function isHeading(item) {
-  return typeof item === 'string';
+  return typeof item !== 'string';
 }
 
-const selectUsersByName = createSelector([selectUsersById], users =>
-  Object.values(users).sort(compareByName),
+const selectHeadings = createSelector(
+  [selectUsersById],
+  users =>
+    Object.values(users)
+      .sort(compareByName)
+      .map(({ id }) => ({ collectorId: id })),
+  REUSE_EQUAL_RESULT,
 );
 
+function getIds(assignments) {
+  return assignments.map(({ id }) => id);
+}
+
 /**
- * `(state, filters)` returns the matching stops. Unless the scope is one
- * collector, they are grouped under a heading per collector.
+ * The matching stops, under a heading per collector unless the scope is one
+ * collector. The items are ids, so that a change to a stop renders only its row.
  */
 export const selectStopListItems = createSelector(
-  [selectFilteredAssignments, selectScope, selectUsersByName],
-  (assignments, scope, users) => {
+  [selectFilteredAssignments, selectScope, selectHeadings],
+  (assignments, scope, headings) => {
     if (scope.type === 'collector') {
-      return assignments;
+      return getIds(assignments);
     }
     const groups = groupBy(assignments, ({ collectorId }) => collectorId);
-    return users
-      .filter(({ id }) => groups.has(id))
-      .flatMap(({ id }) => [id, ...groups.get(id)]);
+    const items = [];
+    for (const heading of headings) {
+      if (groups.has(heading.collectorId)) {
+        items.push(heading, ...getIds(groups.get(heading.collectorId)));
+      }
+    }
+    return items;
   },
+  REUSE_EQUAL_RESULT,
 );

@@ -1,5 +1,6 @@
 import { getHoursOnDate } from '@dropline/domain';
 import {
+  selectAssignment,
   selectAssignmentRejections,
   selectCurrentAssignmentId,
   selectHasQueuedWrite,
@@ -53,15 +54,16 @@ function selectRejectionWarning(state, assignment) {
 }
 
 /**
- * Everything that a row shows besides `assignment`, as values that compare
- * shallowly. Returns `null` for a row that outlives its records by one render.
+ * Everything that a row shows, as values that compare shallowly. Returns `null`
+ * for a row that outlives its records by one render.
  */
-export function selectStopRow(state, assignment) {
-  const { id, status, sequence, locationId, routeId } = assignment;
-  const location = selectLocation(state, locationId);
+export function selectStopRow(state, id) {
+  const assignment = selectAssignment(state, id);
+  const location = selectLocation(state, assignment?.locationId);
   if (!location) {
     return null;
   }
+  const { status, sequence, routeId } = assignment;
   const texts = {
     routeAndType: joinParts(
       selectRoute(state, routeId)?.name,
@@ -81,6 +83,8 @@ export function selectStopRow(state, assignment) {
   ];
   return {
     ...texts,
+    status,
+    sequence,
     location,
     label: labelParts.filter(Boolean).join(', '),
     isCurrent: id === selectCurrentAssignmentId(state),

@@ -1,19 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { shallowEqual, useSelector } from 'react-redux';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useServices } from '../../hooks/useServices';
 import {
   selectCurrentAssignmentId,
   selectDayProgress,
   selectScope,
+  selectStopFilters,
 } from '../../store/selectors';
-import { COMPACT_MAX_FONT_SCALE } from '../../theme';
+import { spacing } from '../../theme';
 import { isHeading } from './selectStopListItems';
 
-// A third of the way down, which leaves the previous stop in view.
-const CURRENT_ROW_VIEW_POSITION = 0.33;
 const SCREEN_TRANSITION_MS = 300;
 
 /** A screen gains focus while it is still detached, when its list cannot scroll. */
@@ -41,19 +40,17 @@ function useIsOnScreen() {
  * Scrolls the list to the current stop when it opens, when a stop is started or
  * finished, and when the search and filters are cleared. Narrowing the list, or a
  * new scope without a current stop, scrolls to the top.
- * Any other update keeps the position. Returns props for `FlashList`.
+ * Any other update keeps the position. Returns the list's ref and `onLoad`.
  */
-export function useScrollToCurrentStop(items, filters) {
+export function useScrollToCurrentStop(items) {
   const listRef = useRef(null);
   const previousRef = useRef(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const isOnScreen = useIsOnScreen();
   const isMotionReduced = useReducedMotion();
-  // With large text a row can be taller than the list, and must start at its top.
-  const viewPosition =
-    useWindowDimensions().fontScale > COMPACT_MAX_FONT_SCALE
-      ? 0
-      : CURRENT_ROW_VIEW_POSITION;
+  // The previous stop stays in view, unless it would push the current one out.
+  const precedingRowCount = useIsNarrowLayout() ? 0 : 1;
+  const filters = useSelector(selectStopFilters);
   const scope = useSelector(selectScope);
   const currentId = useSelector(selectCurrentAssignmentId);
   const { doneCount, stopCount } = useSelector(selectDayProgress);
@@ -69,13 +66,11 @@ export function useScrollToCurrentStop(items, filters) {
     const isNewList = previous?.filters !== filters || previous.scope !== scope;
     const isNarrowed =
       isNewList && items.filter(item => !isHeading(item)).length < stopCount;
-    const index = isNarrowed
-      ? -1
-      : items.findIndex(({ id }) => id === currentId);
+    const index = isNarrowed ? -1 : items.indexOf(currentId);
     if (index >= 0) {
       listRef.current.scrollToIndex({
-        index,
-        viewPosition,
+        index: Math.max(index - precedingRowCount, 0),
+        viewOffset: -spacing.md,
         animated: !isNewList && !isMotionReduced,
       });
     } else if (isNewList) {
@@ -85,7 +80,7 @@ export function useScrollToCurrentStop(items, filters) {
     isLoaded,
     isOnScreen,
     isMotionReduced,
-    viewPosition,
+    precedingRowCount,
     items,
     scope,
     filters,
@@ -94,5 +89,6 @@ export function useScrollToCurrentStop(items, filters) {
     stopCount,
   ]);
 
-  return { ref: listRef, onLoad: () => setIsLoaded(true) };
+  const onLoad = useCallback(() => setIsLoaded(true), []);
+  return { listRef, onLoad };
 }

@@ -1,5 +1,6 @@
 export * from './assignmentSelectors';
 export * from './breakSelectors';
+export * from './memoizeOptions';
 export * from './recordSelectors';
 export * from './routeMapSelectors';
 export * from './sessionSelectors';

@@ -6,6 +6,7 @@ import {
   isSupervisor,
 } from '@dropline/domain';
 import { createSelector } from '@reduxjs/toolkit';
+import { compareByName } from '../records';
 import {
   selectAssignment,
   selectAssignmentsById,
@@ -66,7 +67,7 @@ export function selectMainContact(state, locationId) {
 export const selectActiveCollectors = createSelector([selectUsersById], users =>
   Object.values(users)
     .filter(user => isAuthorizedUser(user) && !isSupervisor(user))
-    .sort((first, second) => first.name.localeCompare(second.name, 'en')),
+    .sort(compareByName),
 );
 
 /** Maps each collector's id to the number of their unfinished stops on `date`. */

@@ -3,6 +3,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { createSearchMatcher, toSearchKey } from '../../utils/searchText';
 import { toLocalDateTime } from '../../utils/time';
 import { selectVisibleAssignments } from './assignmentSelectors';
+import { REUSE_EQUAL_RESULT } from './memoizeOptions';
 import { selectLocationsById, selectRoutesById } from './recordSelectors';
 import { selectCurrentMinute, selectToday } from './timeSelectors';
 
@@ -38,9 +39,9 @@ const selectFilterEntries = createSelector(
     })),
 );
 
-/** The visible stops that match the search and every group of `filters`, by default the store's. */
+/** The visible stops that match the search and every filter group. */
 export const selectFilteredAssignments = createSelector(
-  [selectFilterEntries, (state, filters = selectStopFilters(state)) => filters],
+  [selectFilterEntries, selectStopFilters],
   (entries, { query, groups }) => {
     const matchesQuery = createSearchMatcher(query);
     const activeGroups = Object.keys(groups).filter(
@@ -79,6 +80,7 @@ export const selectDayProgress = createSelector(
     ).length;
     return { statuses, doneCount, stopCount: statuses.length };
   },
+  REUSE_EQUAL_RESULT,
 );
 
 /**

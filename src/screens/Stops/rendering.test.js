@@ -1,0 +1,98 @@
+import { screen } from '@testing-library/react-native';
+import { buildAssignment } from '../../../test/factories';
+import { enterText, press, renderApp } from '../../../test/renderApp';
+import { openStop } from '../../../test/stopDetailActions';
+import * as sequenceBadgeModule from '../../components/SequenceBadge';
+import * as dayProgressBarModule from './DayProgressBar';
+
+afterEach(() => jest.restoreAllMocks());
+
+/** Renders the app. `listRenderedRows(action)` returns the rows that `action` renders. */
+async function renderStops(options) {
+  const renderBadge = jest.spyOn(sequenceBadgeModule, 'SequenceBadge');
+  const app = await renderApp(options);
+
+  async function listRenderedRows(action) {
+    renderBadge.mockClear();
+    await action();
+    const sequences = renderBadge.mock.calls.map(([props]) => props.sequence);
+    return [...new Set(sequences)].sort();
+  }
+
+  return { ...app, listRenderedRows };
+}
+
+async function startFirstStop() {
+  await openStop();
+  await press('Start Stop');
+}
+
+const tickCassette = () => press(/^Cassette A/, 'checkbox');
+
+test('a download renders only the row whose stop changed', async () => {
+  const { server, sync, listRenderedRows } = await renderStops();
+  server.putRecords({
+    assignments: [buildAssignment(2, { cashLoadLines: [] })],
+  });
+
+  expect(await listRenderedRows(sync)).toEqual([2]);
+});
+
+test('an unchanged download renders no row for a supervisor', async () => {
+  const { sync, listRenderedRows } = await renderStops({ userId: 'sam' });
+
+  expect(await listRenderedRows(sync)).toEqual([]);
+});
+
+test('Start renders only its row', async () => {
+  const { listRenderedRows } = await renderStops();
+
+  expect(await listRenderedRows(startFirstStop)).toEqual([1]);
+});
+
+test('a tick renders no row that already waits to sync', async () => {
+  const { goOffline, listRenderedRows } = await renderStops();
+  await goOffline();
+  await startFirstStop();
+
+  expect(await listRenderedRows(tickCassette)).toEqual([]);
+});
+
+test('a tick does not render the header of Stops', async () => {
+  const renderProgress = jest.spyOn(dayProgressBarModule, 'DayProgressBar');
+  await renderApp();
+  await startFirstStop();
+  renderProgress.mockClear();
+
+  await tickCassette();
+
+  expect(renderProgress).not.toHaveBeenCalled();
+});
+
+test('Complete renders only its row and the next stop’s', async () => {
+  const { listRenderedRows } = await renderStops();
+  await startFirstStop();
+  await tickCassette();
+  await press(/^Coin Hopper/, 'checkbox');
+
+  expect(await listRenderedRows(() => press('Complete'))).toEqual([1, 2]);
+});
+
+test('Skip renders only its row and the next stop’s', async () => {
+  const { listRenderedRows } = await renderStops();
+  await openStop();
+  await press('Skip');
+  await press('Closed', 'radio');
+
+  expect(await listRenderedRows(() => press('Skip stop'))).toEqual([1, 2]);
+});
+
+// A host element gets a new props object each time its component renders.
+test('a keystroke that keeps the same matches does not render the list', async () => {
+  await renderApp();
+  const listProps = screen.getByTestId('stop-list').props;
+
+  await enterText('Search stops', 'loc');
+
+  expect(screen.getByTestId('stop-list').props).toBe(listProps);
+});
