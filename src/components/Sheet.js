@@ -26,6 +26,11 @@ export function Sheet({ isVisible, onClose, ...contentProps }) {
   const sheetRef = useRef(null);
   // Remounting after each close lets the sheet reopen during its exit animation.
   const [closeCount, setCloseCount] = useState(0);
+  // The library is costly to render, so it is mounted only until it has closed.
+  const [isMounted, setIsMounted] = useState(false);
+  if (isVisible && !isMounted) {
+    setIsMounted(true);
+  }
 
   // The library keeps its first gesture callbacks, and the exit animation needs
   // the content as it was while visible.
@@ -37,7 +42,7 @@ export function Sheet({ isVisible, onClose, ...contentProps }) {
   useEffect(() => {
     if (isVisible) {
       sheetRef.current.show();
-    } else if (sheetRef.current.isOpen()) {
+    } else if (sheetRef.current?.isOpen()) {
       sheetRef.current.hide();
     }
   }, [isVisible, closeCount]);
@@ -47,6 +52,14 @@ export function Sheet({ isVisible, onClose, ...contentProps }) {
     return false;
   }
 
+  function handleClosed() {
+    setCloseCount(count => count + 1);
+    setIsMounted(false);
+  }
+
+  if (!isMounted) {
+    return null;
+  }
   return (
     <ActionSheet
       key={closeCount}
@@ -60,7 +73,7 @@ export function Sheet({ isVisible, onClose, ...contentProps }) {
       containerStyle={styles.sheet}
       indicatorStyle={styles.handle}
       onRequestClose={requestClose}
-      onClose={() => setCloseCount(count => count + 1)}
+      onClose={handleClosed}
       ExtraOverlayComponent={<OverlayHost />}
     >
       <View

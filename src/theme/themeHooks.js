@@ -1,15 +1,17 @@
-import { makeStyles as makeThemedStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
+import { StyleSheet } from 'react-native';
 
 /**
- * Returns a `useStyles` hook. @rneui calls `buildStyles` once per component
- * instance; this cache reduces that to once per theme.
+ * Returns a `useStyles` hook that builds its styles once per theme. @rneui's
+ * `makeStyles` would build them for each component instance.
  */
 export function makeStyles(buildStyles) {
   const stylesByMode = {};
-  return makeThemedStyles(theme => {
-    stylesByMode[theme.mode] ??= buildStyles(theme);
+  return function useStyles() {
+    const { theme } = useTheme();
+    stylesByMode[theme.mode] ??= StyleSheet.create(buildStyles(theme));
     return stylesByMode[theme.mode];
-  });
+  };
 }
 
 export function useColors() {
