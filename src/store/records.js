@@ -74,13 +74,21 @@ function reuseEqualCollection(previous, next) {
   if (previous === next) {
     return previous;
   }
-  const recordList = Object.values(next).map(record =>
+  const nextList = Object.values(next);
+  const recordList = nextList.map(record =>
     isEqual(previous[record.id], record) ? previous[record.id] : record,
   );
   const isUnchanged =
-    recordList.length === Object.keys(previous).length &&
-    recordList.every(record => record === previous[record.id]);
-  return isUnchanged ? previous : indexById(recordList);
+    recordList.every(record => record === previous[record.id]) &&
+    recordList.length === Object.keys(previous).length;
+  if (isUnchanged) {
+    return previous;
+  }
+  // Sharing `next` lets the view skip this comparison while the snapshot is unchanged.
+  const isNext = recordList.every(
+    (record, index) => record === nextList[index],
+  );
+  return isNext ? next : indexById(recordList);
 }
 
 /**

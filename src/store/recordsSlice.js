@@ -13,7 +13,10 @@ export const recordsSlice = createSlice({
   },
   reducers: {
     recordsChanged(state, { payload }) {
-      Object.assign(state, payload);
+      // Immer would visit every record to freeze it, but skips a frozen object.
+      for (const [name, value] of Object.entries(payload)) {
+        state[name] = Object.freeze(value);
+      }
     },
   },
 });

@@ -1,3 +1,4 @@
+import { filterRecords } from '../../store/records';
 import { toWorkDate } from '../../utils/time';
 import { createAccessLog } from './accessLogWrites';
 import { reorderAssignments, updateAssignment } from './assignmentWrites';
@@ -56,16 +57,36 @@ export function applyWrite(records, write, session) {
     : { records: storeWriteResult(records, write, record) };
 }
 
+/** The collectors whose stops the rules of `writes` can read or change. */
+function getAffectedCollectorIds({ assignments }, writes) {
+  return new Set(
+    writes.flatMap(({ payload }) => [
+      payload.collectorId,
+      payload.update?.collectorId,
+      assignments[payload.assignmentId]?.collectorId,
+    ]),
+  );
+}
+
 /**
  * Applies the queued writes on top of the snapshot. A write that the snapshot
  * already contains or contradicts has no effect; the server decides its result.
  */
 export function applyQueuedWrites(snapshot, writes, session) {
-  return writes
-    .filter(write => write.rejectionCode === null)
-    .reduce(
-      (records, write) =>
-        applyWrite(records, write, session).records ?? records,
-      snapshot,
-    );
+  const queuedWrites = writes.filter(write => write.rejectionCode === null);
+  if (queuedWrites.length === 0) {
+    return snapshot;
+  }
+  // Each write copies the stops that it is given, and a supervisor has thousands.
+  const collectorIds = getAffectedCollectorIds(snapshot, queuedWrites);
+  const result = queuedWrites.reduce(
+    (records, write) => applyWrite(records, write, session).records ?? records,
+    filterRecords(snapshot, 'assignments', ({ collectorId }) =>
+      collectorIds.has(collectorId),
+    ),
+  );
+  return {
+    ...result,
+    assignments: { ...snapshot.assignments, ...result.assignments },
+  };
 }
