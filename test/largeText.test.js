@@ -33,11 +33,12 @@ test('completes a stop from the list without columns', async () => {
   expect(app.getServerAssignment().status).toBe('completed');
 });
 
-test('shows the lunch state and the allowance once, outside the ring', async () => {
+test('shows the used allowance as a bar instead of the ring', async () => {
   await openBreakTab({ breaks: [buildBreak('09:50', null)] });
 
-  expect(screen.getByText('On lunch')).toBeOnTheScreen();
-  expect(screen.getByText('20 min left today')).toBeOnTheScreen();
+  expect(
+    screen.getByRole('progressbar', { name: 'Allowance used' }),
+  ).toHaveAccessibilityValue({ now: 33 });
 });
 
 test('shows the value of a list row once, below its title', async () => {
@@ -48,7 +49,7 @@ test('shows the value of a list row once, below its title', async () => {
   expect(screen.getByText('System')).toBeOnTheScreen();
 });
 
-test('keeps the action of a banner', async () => {
+test('keeps the action of a map notice', async () => {
   const { services } = await renderApp();
   services.geolocation.permission = 'denied';
 

@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../hooks/useServices';
-import { spacing } from '../theme';
+import { sizes, spacing } from '../theme';
 import { formatMoney } from '../utils/formatNumber';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -70,11 +71,19 @@ export function Amount({ cents, canReveal = true, style, ...textProps }) {
   return (
     <Touchable
       label="Show cash amounts"
-      hitSlop={spacing.lg}
       onPress={revealAmounts}
-      style={style}
+      style={[styles.target, style]}
     >
       {text}
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  // The margin cancels the padding, so that the target grows and the layout does not.
+  target: {
+    minWidth: sizes.touchTarget,
+    paddingVertical: spacing.lg,
+    marginVertical: -spacing.lg,
+  },
+});

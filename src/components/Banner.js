@@ -4,7 +4,7 @@ import { useIsLargeText } from '../hooks/useIsLargeText';
 import { radii, sizes, spacing, useColors } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { Text, useIsInCompactTextScope } from './Text';
 import { Touchable } from './Touchable';
 
 /**
@@ -23,6 +23,8 @@ export function Banner({
 }) {
   const colors = useColors();
   const isLargeText = useIsLargeText();
+  const isCompact = useIsInCompactTextScope();
+  const isStacked = isLargeText && !isCompact;
   const isAlert = tone === 'danger';
   // The smaller size keeps the title and the detail on one line.
   const titleVariant = detail ? 'chip' : 'label';
@@ -37,12 +39,12 @@ export function Banner({
       ]}
     >
       {icon && !isLargeText && <Icon name={icon} size={20} color={tone} />}
-      <View style={[styles.body, !isLargeText && styles.bodyRow]}>
+      <View style={[styles.body, !isStacked && styles.bodyRow]}>
         <View
           accessible
           role={isAlert ? 'alert' : 'status'}
           aria-live="polite"
-          style={[styles.texts, !isLargeText && styles.textsInRow]}
+          style={[styles.texts, !isStacked && styles.textsInRow]}
         >
           <View style={styles.titleRow}>
             <Text variant={titleVariant} color={tone} style={styles.title}>
@@ -64,7 +66,7 @@ export function Banner({
           <Touchable
             label={action.accessibilityLabel ?? action.label}
             onPress={action.onPress}
-            style={[styles.action, isLargeText && styles.actionBelow]}
+            style={[styles.action, isStacked && styles.actionBelow]}
           >
             <Text
               variant="controlStrong"

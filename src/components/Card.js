@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { makeStyles, radii, shadows, spacing, useColors } from '../theme';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { CompactTextScope, Text } from './Text';
 
 /**
  * `accessory` sits at the end of the title row. `tone` tints the card and its
@@ -23,6 +23,7 @@ export function Card({
       style={[
         styles.card,
         isList && styles.list,
+        isList && title && styles.titledList,
         tone && { backgroundColor: colors[`${tone}Tint`] },
         style,
       ]}
@@ -38,7 +39,7 @@ export function Card({
           >
             {title}
           </Text>
-          {accessory}
+          <CompactTextScope>{accessory}</CompactTextScope>
         </View>
       ) : null}
       {children}
@@ -57,6 +58,7 @@ const useStyles = makeStyles(({ colors }) => ({
   list: { gap: 0, paddingVertical: 0 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   listTitleRow: { minHeight: 48 },
+  titledList: { paddingBottom: spacing.xs },
   title: { flex: 1 },
   listTitle: { paddingVertical: spacing.sm },
 }));

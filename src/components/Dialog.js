@@ -1,9 +1,9 @@
 import { Modal, Platform, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles, radii, spacing } from '../theme';
+import { COMPACT_MAX_FONT_SCALE, makeStyles, radii, spacing } from '../theme';
 import { Button } from './Button';
-import { Text } from './Text';
+import { CompactTextScope, Text } from './Text';
 
 /**
  * A modal question, shown while mounted. `actions` hold `Button` props, from the
@@ -37,17 +37,23 @@ export function Dialog({ title, message, actions, onRequestClose, children }) {
           style={styles.dialog}
         >
           <ScrollView bounces={false} contentContainerStyle={styles.content}>
-            <Text role="heading" variant="heading">
+            <Text
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {title}
             </Text>
             {message ? <Text color="textSecondary">{message}</Text> : null}
             {children}
-            <View style={styles.actions}>
+          </ScrollView>
+          <View style={styles.actions}>
+            <CompactTextScope>
               {actions.map(action => (
                 <Button key={action.label} {...action} />
               ))}
-            </View>
-          </ScrollView>
+            </CompactTextScope>
+          </View>
         </View>
       </View>
     </Modal>
@@ -57,19 +63,26 @@ export function Dialog({ title, message, actions, onRequestClose, children }) {
 const useStyles = makeStyles(({ colors }) => ({
   backdrop: {
     flex: 1,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.backdropTranslucent,
   },
   dialog: {
     width: '100%',
-    maxWidth: 380,
+    maxWidth: 344,
     flexShrink: 1,
     marginVertical: spacing.lg,
+    paddingVertical: spacing.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.sheet,
     backgroundColor: colors.card,
   },
-  content: { gap: spacing.sm, padding: spacing.xl },
-  actions: { gap: spacing.sm, marginTop: spacing.md },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  actions: {
+    gap: spacing.sm,
+    marginTop: spacing.lg,
+    paddingHorizontal: spacing.xl,
+  },
 }));

@@ -70,7 +70,7 @@ const useStyles = makeStyles(({ colors }) => ({
   floating: {
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.card,
+    backgroundColor: colors.floating,
     boxShadow: shadows.floating,
   },
   header: { backgroundColor: colors.headerControl, borderRadius: radii.card },

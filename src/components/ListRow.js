@@ -8,7 +8,8 @@ import { Touchable } from './Touchable';
 /**
  * One row of a card or sheet: `icon` or `leading`, then the texts and
  * `children`, then `value` and `trailing`. With `onPress` the row is a control,
- * and the remaining props go to `Touchable`. Large text moves `value` below.
+ * and the remaining props go to `Touchable`. Large text drops `icon` and moves
+ * `value` below.
  */
 export function ListRow({
   icon,
@@ -35,7 +36,7 @@ export function ListRow({
       style={[styles.row, hasDivider && styles.divider, style]}
       {...props}
     >
-      {icon && <Icon name={icon} />}
+      {icon && !isLargeText && <Icon name={icon} />}
       {leading}
       <View style={styles.content}>
         {overline ? <Text variant="secondary">{overline}</Text> : null}

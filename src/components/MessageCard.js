@@ -54,7 +54,7 @@ const useStyles = makeStyles(({ colors }) => ({
   card: {
     padding: spacing.md,
     borderRadius: radii.card,
-    backgroundColor: colors.card,
+    backgroundColor: colors.floating,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -128,6 +128,7 @@ function CollectorList({ collectors, query, date, onSelect }) {
         subtitle={workload}
         trailing={<Icon name="chevron-right" />}
         onPress={() => onSelect(collector)}
+        style={styles.row}
       />
     );
   }
@@ -153,5 +154,6 @@ function CollectorList({ collectors, query, date, onSelect }) {
 }
 
 const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.xs },
   list: { paddingHorizontal: spacing.lg },
 });

@@ -16,6 +16,10 @@ export function CompactTextScope({ children }) {
   );
 }
 
+export function useIsInCompactTextScope() {
+  return useContext(MaxFontScaleContext) === COMPACT_MAX_FONT_SCALE;
+}
+
 /**
  * `variant` is a key of `typography` and `color` is a theme color name.
  * `isTabular` aligns the digits of amounts and times.

@@ -22,6 +22,7 @@ export const lightColors = {
   onPrimary: '#FFFFFF',
   background: '#F1F2F7',
   card: '#FFFFFF',
+  floating: '#FFFFFF',
   border: '#E2E5EC',
   borderStrong: '#98A2B3',
   text: '#101828',
@@ -44,6 +45,8 @@ export const darkColors = {
   onPrimary: '#06213C',
   background: '#0B1017',
   card: '#161D27',
+  // No shadow shows on a dark screen, so what floats is lighter than a card.
+  floating: '#2C3646',
   border: '#27303D',
   borderStrong: '#5B6778',
   text: '#F2F5F9',

@@ -6,6 +6,7 @@ const TONES = ['primary', 'success', 'warning', 'danger', 'neutral'];
 const TEXT_ON_SURFACE_PAIRS = [
   ...['text', 'textSecondary', ...TONES].flatMap(name => [
     [name, 'card'],
+    [name, 'floating'],
     [name, 'background'],
   ]),
   ...TONES.flatMap(tone => [

@@ -32,7 +32,7 @@ const ERROR_MESSAGES = {
   storage_failed:
     'Couldn’t save on this phone. Free up some storage and try again.',
   supervisor_required: 'Only a supervisor can do that.',
-  sync_required: 'Sync with the server before revealing this code.',
+  sync_required: 'This phone hasn’t synced lately. Sync to see the code.',
   too_few_stops: `Optimize needs at least ${MIN_OPTIMIZE_STOP_COUNT} pending stops.`,
   too_many_stops: `Optimize takes up to ${MAX_OPTIMIZE_STOP_COUNT} pending stops.`,
   unknown_collector: 'That collector’s account is no longer active.',

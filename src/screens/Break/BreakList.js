@@ -8,7 +8,14 @@ import { formatMinutes } from '../../utils/formatNumber';
 const EDIT_ICON_SIZE = 22;
 
 /** With `onEdit(breakRecord)`, each finished break is a button. */
-export function BreakList({ title, emptyMessage, breaks, ...rowProps }) {
+export function BreakList({
+  title,
+  emptyMessage,
+  breaks,
+  onEdit,
+  ...rowProps
+}) {
+  const hasFinishedBreak = !breaks.every(isOpenBreak);
   return (
     <Card isList title={title}>
       {breaks.length === 0 && (
@@ -20,6 +27,7 @@ export function BreakList({ title, emptyMessage, breaks, ...rowProps }) {
         <BreakRow
           key={breakRecord.id}
           breakRecord={breakRecord}
+          onEdit={hasFinishedBreak ? onEdit : undefined}
           {...rowProps}
         />
       ))}
@@ -71,15 +79,15 @@ function BreakRow({ breakRecord, timeZone, now, shouldShowDates, onEdit }) {
         </Text>
         {isOpen && <Text variant="secondary">In progress</Text>}
         {editNote && <Text variant="secondary">{editNote}</Text>}
+        {isAutoClosed && (
+          <Tag
+            label="Auto-closed after 12 h"
+            tone="danger"
+            icon="timer-alert-outline"
+            style={styles.tag}
+          />
+        )}
       </WrappingRow>
-      {isAutoClosed && (
-        <Tag
-          label="Auto-closed after 12 h"
-          tone="danger"
-          icon="timer-alert-outline"
-          style={styles.tag}
-        />
-      )}
     </ListRow>
   );
 }

@@ -1,7 +1,7 @@
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@dropline/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Tag, Text } from '../../components';
+import { ProgressBar, Tag, Text } from '../../components';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
@@ -38,18 +38,36 @@ export function LunchTimer({ day, allowanceMinutes, minutesLeft }) {
       {formatAllowanceLeft(minutesLeft)}
     </Text>
   );
+  const elapsedTime = (
+    <ElapsedTime elapsedMs={elapsedMs} isRunning={Boolean(openBreak)} />
+  );
+  const progressProps = {
+    fraction: minutesLeft > 0 ? usedMinutes / allowanceMinutes : 1,
+    color: isOverAllowance ? 'danger' : 'primary',
+  };
+
+  // Large text does not fit in the ring, and beside it would push the button out of view.
+  if (isLargeText) {
+    return (
+      <View style={styles.container}>
+        {stateTag}
+        {elapsedTime}
+        <ProgressBar
+          label="Allowance used"
+          {...progressProps}
+          style={styles.bar}
+        />
+        {allowance}
+      </View>
+    );
+  }
   return (
     <View style={styles.container}>
-      {isLargeText && stateTag}
-      <ProgressRing
-        fraction={minutesLeft > 0 ? usedMinutes / allowanceMinutes : 1}
-        color={isOverAllowance ? 'danger' : 'primary'}
-      >
-        {!isLargeText && stateTag}
-        <ElapsedTime elapsedMs={elapsedMs} isRunning={Boolean(openBreak)} />
-        {!isLargeText && allowance}
+      <ProgressRing {...progressProps}>
+        {stateTag}
+        {elapsedTime}
+        {allowance}
       </ProgressRing>
-      {isLargeText && allowance}
     </View>
   );
 }
@@ -75,6 +93,7 @@ const styles = StyleSheet.create({
   container: {
     paddingVertical: spacing.sm,
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
   },
+  bar: { alignSelf: 'stretch', height: 8 },
 });

@@ -3,7 +3,7 @@ import { Amount, ListRow, Text } from '../../components';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../theme';
 
-const AMOUNT_COLUMN_WIDTH = 104;
+const AMOUNT_COLUMN_WIDTH = 120;
 
 /** Three columns. A narrow screen has `detail` below `label`, and wraps the amount. */
 export function AmountRow({ label, detail, cents }) {

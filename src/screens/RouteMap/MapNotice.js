@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Banner, CompactTextScope, useToast } from '../../components';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServices } from '../../hooks/useServices';
 import { selectPosition, selectPreview } from '../../store/selectors';
 import { shadows, spacing } from '../../theme';
@@ -37,7 +38,7 @@ function getNotices({ tileState, stopCount, position, openSettings }) {
     position.isUnavailable && {
       id: 'position_unavailable',
       icon: 'crosshairs-question',
-      title: 'Your position is unavailable',
+      title: 'Position unavailable',
       message: 'The map works without it.',
     },
     tileState === 'offline' && {
@@ -48,10 +49,14 @@ function getNotices({ tileState, stopCount, position, openSettings }) {
   ].filter(Boolean);
 }
 
-/** Shows one notice at a time, and none over a preview, so that the route stays in view. */
+/**
+ * Shows one notice at a time, only its title with large text, and none over a
+ * preview, so that the route stays in view.
+ */
 export function MapNotice({ tileState, stopCount }) {
   const { linking } = useServices();
   const showToast = useToast();
+  const isLargeText = useIsLargeText();
   const position = useSelector(selectPosition);
   const hasPreview = useSelector(selectPreview) !== null;
   const [dismissedIds, setDismissedIds] = useState([]);
@@ -75,12 +80,13 @@ export function MapNotice({ tileState, stopCount }) {
   if (!notice || hasPreview) {
     return null;
   }
-  const { id, ...bannerProps } = notice;
+  const { id, message, ...bannerProps } = notice;
   return (
     <CompactTextScope>
       <Banner
         tone="warning"
         {...bannerProps}
+        message={isLargeText ? null : message}
         onDismiss={() => setDismissedIds([...dismissedIds, id])}
         style={styles.banner}
       />

@@ -62,7 +62,7 @@ describe('the current position', () => {
   test('is reported when it is unavailable', async () => {
     await renderMap({ geolocation: { position: null } });
 
-    expect(screen.getByText('Your position is unavailable')).toBeOnTheScreen();
+    expect(screen.getByText('Position unavailable')).toBeOnTheScreen();
   });
 
   test('explains why the map cannot center on it', async () => {

@@ -34,7 +34,8 @@ export function OrderDrawer({ drawer, onSelect }) {
       title="Stop order"
       subtitle={getHint({ isReadOnly, isOptimizing, pendingCount })}
       accessory={
-        !isReadOnly && (
+        !isReadOnly &&
+        pendingCount > 0 && (
           <Button
             label="Optimize"
             icon="auto-fix"

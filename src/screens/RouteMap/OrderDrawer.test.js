@@ -34,6 +34,16 @@ function getActionLabels(locationName) {
 afterEach(() => jest.restoreAllMocks());
 
 describe('the drawer', () => {
+  test('offers no Optimize when no stop is pending', async () => {
+    await renderMap({
+      records: buildRouteRecords([1]),
+      actions: [skipAssignment('stop-1', 'Closed')],
+    });
+
+    expect(screen.getByText('Nothing left to reorder')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Optimize' })).toBeNull();
+  });
+
   test('expands and collapses from its header', async () => {
     await renderMap({ records });
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Tag, Text } from '../../components';
+import { CompactTextScope, Tag, Text } from '../../components';
 import { selectAssignment, selectLocation } from '../../store/selectors';
 import { spacing } from '../../theme';
 import { formatTime } from '../../utils/formatDate';
@@ -45,9 +45,11 @@ export function PreviewSummary({ preview }) {
   return (
     <View style={styles.summary}>
       <View style={styles.figures}>
-        <Figure label="Distance" value={distance} />
-        <Figure label="Driving" value={duration} />
-        <Figure label="Finish" value={finishTime} />
+        <CompactTextScope>
+          <Figure label="Distance" value={distance} />
+          <Figure label="Driving" value={duration} />
+          <Figure label="Finish" value={finishTime} />
+        </CompactTextScope>
       </View>
       <View style={styles.notes}>
         <Text variant="secondary" style={styles.basis}>

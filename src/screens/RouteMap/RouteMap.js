@@ -74,7 +74,8 @@ export function RouteMap({ drawer, selectedId, onPinPress }) {
   const { coordinate: currentPosition } = useSelector(selectPosition);
   const { pins, polylines, coordinates } = useOverlays(selectedId);
   const { tileState, handleTilesLoad } = useTileState();
-  const { padding, layoutKey, handleNoticeLayout } = useMapPadding(drawer);
+  const { padding, layoutKey, hasButtonRow, handleNoticeLayout } =
+    useMapPadding(drawer);
 
   function fitRoute() {
     mapRef.current.fitToCoordinates(coordinates);
@@ -115,6 +116,7 @@ export function RouteMap({ drawer, selectedId, onPinPress }) {
         <View
           style={[
             styles.buttons,
+            hasButtonRow && styles.buttonRow,
             { bottom: drawer.collapsedHeight + spacing.md },
           ]}
         >
@@ -144,6 +146,7 @@ const styles = StyleSheet.create({
   // The map slides under the header's rounded corners.
   map: { position: 'absolute', inset: 0, top: -radii.sheet },
   notice: { pointerEvents: 'box-none' },
+  buttonRow: { flexDirection: 'row' },
   buttons: {
     position: 'absolute',
     right: spacing.lg,

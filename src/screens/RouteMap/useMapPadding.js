@@ -1,13 +1,15 @@
 import { useMemo, useState } from 'react';
-import { radii, sizes } from '../../theme';
+import { radii, sizes, spacing } from '../../theme';
 
 const MIN_FIT_HEIGHT = 120;
+const BUTTON_COLUMN_HEIGHT = 2 * (sizes.touchTarget + spacing.md);
 
 /**
  * Returns the map's edges that the header, the notice, the buttons and the
  * collapsed drawer cover. A notice that leaves no room overlaps the route.
  * `layoutKey` changes when the route needs a new fit: a notice that comes and
- * goes with the signal changes it only the first time.
+ * goes with the signal changes it only the first time. The buttons form a
+ * row when their column would reach under the notice.
  */
 export function useMapPadding({ areaHeight, collapsedHeight }) {
   const [noticeHeight, setNoticeHeight] = useState(0);
@@ -27,6 +29,8 @@ export function useMapPadding({ areaHeight, collapsedHeight }) {
   return {
     padding,
     layoutKey: `${collapsedHeight} ${maxNoticeHeight}`,
+    hasButtonRow:
+      areaHeight - collapsedHeight - noticeHeight < BUTTON_COLUMN_HEIGHT,
     handleNoticeLayout,
   };
 }

@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
   footer: {
     gap: spacing.sm,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.md,
   },
 });

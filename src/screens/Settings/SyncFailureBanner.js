@@ -28,7 +28,11 @@ export function SyncFailureBanner() {
       tone={isOffline ? 'warning' : 'danger'}
       icon={isOffline ? 'cloud-off-outline' : 'sync-alert'}
       title="Couldn’t sync"
-      message={getErrorMessage(errorCode)}
+      message={
+        isOffline
+          ? 'No connection. Your work is saved here and syncs when you have a signal.'
+          : getErrorMessage(errorCode)
+      }
     />
   );
 }

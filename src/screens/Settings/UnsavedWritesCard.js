@@ -2,7 +2,6 @@ import { useSelector } from 'react-redux';
 import {
   Button,
   Card,
-  Icon,
   IconButton,
   ListRow,
   useConfirm,
@@ -58,10 +57,10 @@ function UnsavedWriteRow({ writes }) {
   const runController = useRunController();
   const formatTimestamp = useFormatTimestamp();
   const lastWrite = writes[writes.length - 1];
-  const { text } = describeWrite(lastWrite);
+  const { icon, text } = describeWrite(lastWrite);
   return (
     <ListRow
-      leading={<Icon name="alert-circle-outline" color="danger" />}
+      icon={icon}
       // An unreadable queue entry has no timestamp.
       overline={lastWrite.updatedAt && formatTimestamp(lastWrite.updatedAt)}
       title={text}

@@ -166,7 +166,7 @@ describe('more than 72 hours after the last sync', () => {
   test('asks for a sync in place of Reveal', async () => {
     await renderOutdatedCode();
 
-    expect(screen.getByText(/^Sync with the server before/)).toBeVisible();
+    expect(screen.getByText(/^This phone hasn’t synced lately/)).toBeVisible();
     expect(queryButton('Reveal alarm code')).toBeNull();
   });
 

@@ -31,11 +31,6 @@ export function HistoryCard({ assignment }) {
       text: assignment.skipReason,
     },
     {
-      icon: 'note-alert-outline',
-      label: 'Discrepancy note',
-      text: assignment.discrepancyNote,
-    },
-    {
       icon: 'account-edit-outline',
       label: 'Last changed by',
       text: joinParts(authorName, formatTimestamp(updatedAt)),

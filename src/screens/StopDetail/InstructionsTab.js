@@ -19,6 +19,12 @@ export const InstructionsTab = memo(function InstructionsTabContent({
     <ScreenScrollView hasActionBar>
       <StopBanners assignment={assignment} />
       <StatusCard assignment={assignment} />
+      <TextCard
+        title="Discrepancy note"
+        icon="note-alert-outline"
+        tone="danger"
+        text={assignment.discrepancyNote}
+      />
       {isFinished && <HistoryCard assignment={assignment} />}
       <TextCard
         title="Collection instructions"

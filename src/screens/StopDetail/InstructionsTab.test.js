@@ -96,9 +96,7 @@ describe('history', () => {
 
     await reopenScreen();
 
-    expect(
-      screen.getByLabelText('Discrepancy note: Hopper full'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Hopper full')).toBeOnTheScreen();
   });
 
   test('shows the skip reason', async () => {

@@ -74,6 +74,7 @@ function WeekdayRow({ label, dayHours, isToday }) {
     <View accessible>
       <WrappingRow
         shouldKeepWidth
+        style={styles.weekday}
         trailing={
           <Text isTabular {...textProps}>
             {formatDayHours(dayHours)}
@@ -87,5 +88,6 @@ function WeekdayRow({ label, dayHours, isToday }) {
 }
 
 const styles = StyleSheet.create({
+  weekday: { rowGap: 0 },
   week: { gap: spacing.sm, paddingBottom: spacing.lg },
 });

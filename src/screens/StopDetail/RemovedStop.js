@@ -17,7 +17,7 @@ export function RemovedStop({ assignmentId }) {
   );
   const cashText =
     notice?.returnCents > 0
-      ? ` Bring back ${formatAmount(notice.returnCents)}.`
+      ? `\nBring back ${formatAmount(notice.returnCents)}.`
       : '';
   return (
     <Screen>

@@ -11,6 +11,7 @@ import {
   Text,
   WrappingRow,
 } from '../../components';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import {
   selectIsSupervisor,
   selectLocation,
@@ -49,6 +50,7 @@ function selectHoursSummary(state, assignment, location) {
 
 export function StatusCard({ assignment }) {
   const isSupervisor = useSelector(selectIsSupervisor);
+  const isNarrow = useIsNarrowLayout();
   const location = useSelector(state =>
     selectLocation(state, assignment.locationId),
   );
@@ -56,17 +58,18 @@ export function StatusCard({ assignment }) {
     state => selectHoursSummary(state, assignment, location),
     shallowEqual,
   );
+  const address = <Text variant="secondary">{location.address}</Text>;
   return (
     <Card isList>
-      <WrappingRow
-        trailing={<StatusChip status={assignment.status} />}
-        style={styles.summary}
-      >
-        <Text variant="bodyStrong" color={hours.color}>
-          {hours.text}
-        </Text>
-        <Text variant="secondary">{location.address}</Text>
-      </WrappingRow>
+      <View style={styles.summary}>
+        <WrappingRow trailing={<StatusChip status={assignment.status} />}>
+          <Text variant="bodyStrong" color={hours.color}>
+            {hours.text}
+          </Text>
+          {!isNarrow && address}
+        </WrappingRow>
+        {isNarrow && address}
+      </View>
       {isSupervisor && <CollectorRow assignment={assignment} />}
     </Card>
   );
@@ -80,7 +83,7 @@ function CollectorRow({ assignment }) {
   const isPending = assignment.status === 'pending';
   return (
     <View>
-      <ListRow>
+      <ListRow style={styles.collectorRow}>
         <WrappingRow
           trailing={
             isPending && (
@@ -108,5 +111,6 @@ function CollectorRow({ assignment }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingVertical: spacing.md },
+  collectorRow: { paddingVertical: spacing.xs },
+  summary: { gap: spacing.xs, paddingVertical: spacing.md },
 });

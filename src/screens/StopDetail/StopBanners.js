@@ -31,13 +31,15 @@ export function StopBanners({ assignment }) {
   return (
     <>
       {unsavedWrites.length > 0 && <ConflictBanner writes={unsavedWrites} />}
-      {rejections.map(rejection => (
-        <RejectionBanner
-          key={rejection.id}
-          rejection={rejection}
-          isFinished={isFinishedStatus(assignment.status)}
-        />
-      ))}
+      {rejections
+        .filter(rejection => !isListedSkip(rejection, unsavedWrites))
+        .map(rejection => (
+          <RejectionBanner
+            key={rejection.id}
+            rejection={rejection}
+            isFinished={isFinishedStatus(assignment.status)}
+          />
+        ))}
       <CashLoadChangedBanner assignmentId={assignment.id} />
       {isReadOnly && (
         <Banner
@@ -49,6 +51,23 @@ export function StopBanners({ assignment }) {
       )}
     </>
   );
+}
+
+/** Whether the conflict banner already reports this rejected skip. */
+function isListedSkip({ status, skipReason }, unsavedWrites) {
+  return (
+    status === 'skipped' &&
+    unsavedWrites.some(write => write.payload.update.skipReason === skipReason)
+  );
+}
+
+function describeCashRisk(status, isFinished) {
+  if (status === 'skipped') {
+    return 'Some cash may have been loaded before the skip.';
+  }
+  return isFinished
+    ? 'Cash may have moved on that visit too.'
+    : 'The cash may already be in the machines. Check before you load them.';
 }
 
 function joinLines(...lines) {
@@ -85,9 +104,7 @@ function RejectionBanner({ rejection, isFinished }) {
       icon="alert-outline"
       title={`${userName} ${status} this stop at ${formatTimestamp(updatedAt)}, but it wasn’t saved.`}
       message={joinLines(
-        isFinished
-          ? 'Cash may have moved on that visit too.'
-          : 'The cash may already be in the machines. Check before you load them.',
+        describeCashRisk(status, isFinished),
         skipReason && `Reason: ${skipReason}`,
         discrepancyNote && `Note: ${discrepancyNote}`,
       )}

@@ -40,6 +40,12 @@ describe('after a skip loses to another device’s completion', () => {
     expect(screen.getByText('Completed')).toBeOnTheScreen();
   });
 
+  test('reports the skip once', async () => {
+    await renderConflict();
+
+    expect(screen.queryByText(/skipped this stop at/)).toBeNull();
+  });
+
   test('dismisses the conflict', async () => {
     await renderConflict();
 

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { BackHeader, IconButton, SegmentedControl } from '../../components';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useOpenNavigation } from '../../hooks/useOpenNavigation';
 import { selectLocation, selectRoute } from '../../store/selectors';
 import { joinParts } from '../../utils/formatText';
@@ -20,6 +21,7 @@ export const StopHeader = memo(function StopHeaderContent({
   onTabChange,
 }) {
   const openNavigation = useOpenNavigation();
+  const isNarrow = useIsNarrowLayout();
   const location = useSelector(state => selectLocation(state, locationId));
   const route = useSelector(state => selectRoute(state, routeId));
   return (
@@ -28,7 +30,7 @@ export const StopHeader = memo(function StopHeaderContent({
       subtitle={joinParts(
         `Stop ${sequence}`,
         route?.name,
-        ACCOUNT_TYPE_LABELS[location.accountType],
+        !isNarrow && ACCOUNT_TYPE_LABELS[location.accountType],
       )}
       actions={
         <IconButton
