@@ -12,7 +12,7 @@ const SMALL_PHONE = { width: 320, height: 568 };
 const LAYOUT_DURATION_MS = 300;
 
 // Roles and contrast do not depend on size, so axe-core runs once per theme.
-export const VARIANTS = [
+const VARIANTS = [
   { viewport: REGULAR_PHONE, colorScheme: 'light', shouldRunAxe: true },
   { viewport: REGULAR_PHONE, colorScheme: 'dark', shouldRunAxe: true },
   { viewport: SMALL_PHONE, colorScheme: 'dark' },
@@ -42,7 +42,7 @@ async function scanVariant(phone, { shouldRunAxe }) {
 /** Saves a screenshot of `state` in each variant, and resolves to the findings. */
 export async function captureState(
   state,
-  { browser, previewUrl, outputDirectory, variants = VARIANTS },
+  { browser, previewUrl, outputDirectory },
 ) {
   const server = await createDemoServer();
   const phone = await createDemoPhone({ browser, server });
@@ -58,14 +58,15 @@ export async function captureState(
 
   try {
     await reachState(state, { phone, server, previewUrl });
-    for (const variant of variants) {
+    for (const variant of VARIANTS) {
       const variantName = getVariantName(variant);
       await applyVariant(phone, variant);
+      // Scrolling can hide an overflow, so the scan comes first.
+      const problems = await scanVariant(phone, variant);
       await phone
         .getText(state.text)
         .evaluate(element => element.scrollIntoViewIfNeeded(false));
       await saveScreenshot(variantName);
-      const problems = await scanVariant(phone, variant);
       findings.push(...problems.map(problem => `${variantName}: ${problem}`));
     }
   } catch (error) {

@@ -4,6 +4,7 @@ import { PHONE_CONTEXT_OPTIONS, createPhone } from '../support/phone.js';
 
 // Longer than the app's double-tap interval and its animations.
 const SETTLE_DURATION_MS = 500;
+const CLOCK_STEP_MS = 10;
 const POLL_INTERVAL_MS = 50;
 const WAIT_TIMEOUT_MS = 30_000;
 
@@ -66,7 +67,7 @@ export async function createDemoPhone({ browser, server }) {
     let isSettled = false;
     Promise.allSettled([promise]).then(() => (isSettled = true));
     while (!isSettled) {
-      await runClock(2);
+      await runClock(CLOCK_STEP_MS);
     }
     return promise;
   }
@@ -82,7 +83,7 @@ export async function createDemoPhone({ browser, server }) {
   async function tap(name, role) {
     const control = getControl(name, role);
     await waitUntilVisible(control);
-    await control.click();
+    await runClockUntil(control.click());
     await runClock();
   }
 

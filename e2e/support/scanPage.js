@@ -5,6 +5,9 @@ const MIN_TARGET_SIZE = 48;
 // The preview's fakes of the map, the pickers and the system's own surfaces.
 const FAKE_SELECTOR = '.map, .picker, .sign-in-sheet, .status-bar';
 
+// react-native-web removes the role of a modal while another one covers it.
+const COVERED_MODAL_SELECTOR = '[aria-modal]:not([role])';
+
 const AXE_OPTIONS = {
   runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
   resultTypes: ['violations'],
@@ -28,7 +31,7 @@ export async function findAccessibilityProblems(page) {
   const violations = await page.evaluate(
     async ([exclude, options]) =>
       (await window.axe.run({ exclude }, options)).violations,
-    [FAKE_SELECTOR, AXE_OPTIONS],
+    [[FAKE_SELECTOR, COVERED_MODAL_SELECTOR], AXE_OPTIONS],
   );
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(

@@ -24,7 +24,7 @@ function addCrewBreaks(server) {
 }
 
 export const BREAK_STATES = [
-  { name: 'no-breaks', open: openBreak, text: 'No breaks yet today.' },
+  { name: 'no-breaks', open: openBreak, text: '30 min left today' },
   {
     name: 'working',
     prepare: addMorningBreak,

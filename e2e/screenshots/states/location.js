@@ -37,7 +37,7 @@ export const LOCATION_STATES = [
       await phone.setControls({ isOffline: true });
       await phone.jumpClock(73 * MS_PER_HOUR);
     },
-    text: 'before revealing this code',
+    text: 'Sync to see the code',
   },
   {
     name: 'weekly-hours',

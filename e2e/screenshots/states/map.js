@@ -79,7 +79,7 @@ export const MAP_STATES = [
     name: 'position-unavailable',
     controls: { position: null },
     open: openMap,
-    text: 'Your position is unavailable',
+    text: 'Position unavailable',
   },
   {
     name: 'tiles-failed',

@@ -8,7 +8,7 @@ export const SIGN_IN_STATES = [
     name: 'in-progress',
     login: null,
     controls: { fault: 'timeout' },
-    open: phone => phone.signIn('collector'),
+    open: phone => phone.tap(SIGN_IN_LABEL),
     text: 'Signing in…',
   },
   {
@@ -37,7 +37,7 @@ export const SIGN_IN_STATES = [
     name: 'server-error',
     login: null,
     controls: { fault: 'serverError' },
-    open: phone => phone.signIn('collector'),
+    open: phone => phone.tap(SIGN_IN_LABEL),
     text: 'Couldn’t sign you in',
   },
   {

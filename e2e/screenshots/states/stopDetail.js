@@ -22,6 +22,15 @@ export const STOP_DETAIL_STATES = [
     text: '3 of 7 done',
   },
   { name: 'completed', open: phone => phone.openStop(2), text: 'History' },
+  {
+    name: 'completed-with-discrepancy',
+    prepare: server =>
+      Object.assign(server.getAssignment(2), {
+        discrepancyNote: 'Cassette A would not latch. Brought it back sealed.',
+      }),
+    open: phone => phone.openStop(2, 'Instructions'),
+    text: 'History',
+  },
   { name: 'skipped', open: phone => phone.openStop(1), text: 'Skip reason' },
   {
     name: 'read-only',
