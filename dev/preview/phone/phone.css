@@ -81,3 +81,13 @@ body > div[style*='safe-area-inset-top'] {
   flex: 1;
   border: 0;
 }
+
+/*
+ * On a phone, a screen below another keeps its layout. In a browser it gets
+ * `display: none`, so its rows measure 0 px and FlashList mounts all of them.
+ */
+[style*='display: none']:has([data-testid='stop-list']) {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none !important;
+}
