@@ -15,10 +15,10 @@ const LAYOUT_DURATION_MS = 300;
 const VARIANTS = [
   { viewport: REGULAR_PHONE, colorScheme: 'light', shouldRunAxe: true },
   { viewport: REGULAR_PHONE, colorScheme: 'dark', shouldRunAxe: true },
+  { viewport: REGULAR_PHONE, colorScheme: 'dark', fontScale: 2 },
   { viewport: SMALL_PHONE, colorScheme: 'dark' },
   { viewport: SMALL_PHONE, colorScheme: 'light' },
   { viewport: SMALL_PHONE, colorScheme: 'light', fontScale: 2 },
-  { viewport: REGULAR_PHONE, colorScheme: 'dark', fontScale: 2 },
 ];
 
 function getVariantName({ viewport, colorScheme, fontScale = 1 }) {

@@ -2,7 +2,7 @@ import { getDialString } from '@dropline/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../hooks/useServices';
-import { spacing } from '../theme';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../theme';
 import { Dialog } from './Dialog';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -73,7 +73,11 @@ function MethodButton({
           actions={[{ label: 'OK', onPress: closeDialog }]}
           onRequestClose={closeDialog}
         >
-          <Text selectable variant="subheading">
+          <Text
+            selectable
+            variant="subheading"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {address}
           </Text>
         </Dialog>

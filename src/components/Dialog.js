@@ -1,9 +1,12 @@
 import { Modal, Platform, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COMPACT_MAX_FONT_SCALE, makeStyles, radii, spacing } from '../theme';
+import { makeStyles, radii, spacing } from '../theme';
 import { Button } from './Button';
 import { CompactTextScope, Text } from './Text';
+
+/** At this scale the title is as large as the message is at 200%. */
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 /**
  * A modal question, shown while mounted. `actions` hold `Button` props, from the
@@ -40,7 +43,7 @@ export function Dialog({ title, message, actions, onRequestClose, children }) {
             <Text
               role="heading"
               variant="heading"
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             >
               {title}
             </Text>

@@ -10,7 +10,7 @@ import {
   useColors,
 } from '../theme';
 import { OverlayHost } from './OverlayProvider';
-import { CompactTextScope, Text } from './Text';
+import { CompactTextScope, RegularTextScope, Text } from './Text';
 
 const BACKDROP_OPACITY = 0.55;
 
@@ -19,7 +19,12 @@ const BACKDROP_OPACITY = 0.55;
  * back button call `onClose`; the sheet closes when `isVisible` turns false.
  * The remaining props are those of `SheetContent`.
  */
-export function Sheet({ isVisible, onClose, ...contentProps }) {
+export function Sheet({
+  isVisible,
+  onClose,
+  backdropOpacity = BACKDROP_OPACITY,
+  ...contentProps
+}) {
   const styles = useStyles();
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
@@ -68,7 +73,7 @@ export function Sheet({ isVisible, onClose, ...contentProps }) {
       animated={!isMotionReduced}
       drawUnderStatusBar={false}
       overlayColor={colors.backdrop}
-      defaultOverlayOpacity={BACKDROP_OPACITY}
+      defaultOverlayOpacity={backdropOpacity}
       backdropProps={{ role: 'button', 'aria-label': 'Close' }}
       containerStyle={styles.sheet}
       indicatorStyle={styles.handle}
@@ -80,7 +85,9 @@ export function Sheet({ isVisible, onClose, ...contentProps }) {
         aria-hidden={!isVisible}
         style={[styles.body, !isVisible && styles.closing]}
       >
-        <SheetContent {...visiblePropsRef.current.contentProps} />
+        <RegularTextScope>
+          <SheetContent {...visiblePropsRef.current.contentProps} />
+        </RegularTextScope>
       </View>
     </ActionSheet>
   );

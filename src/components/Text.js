@@ -16,6 +16,13 @@ export function CompactTextScope({ children }) {
   );
 }
 
+/** Ends a `CompactTextScope`, for a sheet that is mounted inside one. */
+export function RegularTextScope({ children }) {
+  return (
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
+  );
+}
+
 export function useIsInCompactTextScope() {
   return useContext(MaxFontScaleContext) === COMPACT_MAX_FONT_SCALE;
 }

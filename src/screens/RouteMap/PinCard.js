@@ -16,6 +16,9 @@ import { spacing } from '../../theme';
 import { formatCashLoadSummary, joinParts } from '../../utils/formatText';
 import { describeHours } from './describeStop';
 
+/** Light enough to leave the selected pin in view. */
+const BACKDROP_OPACITY = 0.15;
+
 /** The card of the selected stop. It closes by itself if that stop leaves the map. */
 export function PinCard({ assignmentId, onClose }) {
   const navigation = useNavigation();
@@ -42,7 +45,13 @@ export function PinCard({ assignmentId, onClose }) {
   }, [isRemoved, onClose]);
 
   if (!assignment) {
-    return <Sheet isVisible={false} onClose={onClose} />;
+    return (
+      <Sheet
+        isVisible={false}
+        onClose={onClose}
+        backdropOpacity={BACKDROP_OPACITY}
+      />
+    );
   }
 
   function openStopDetail() {
@@ -55,6 +64,7 @@ export function PinCard({ assignmentId, onClose }) {
     <Sheet
       isVisible
       onClose={onClose}
+      backdropOpacity={BACKDROP_OPACITY}
       title={location.name}
       footer={
         <ButtonRow

@@ -8,7 +8,12 @@ import { DiscrepancyNoteCard } from './DiscrepancyNoteCard';
 import { StopBanners } from './StopBanners';
 import { TextCard } from './TextCard';
 
-export function CashLoadTab({ assignment, note, blockedAttemptCount }) {
+export function CashLoadTab({
+  assignment,
+  note,
+  blockedAttemptCount,
+  hasActionBar,
+}) {
   const { id, status, cashLoadLines, cashLoadVersion } = assignment;
   const scrollViewRef = useRef(null);
   const animated = !useReducedMotion();
@@ -31,7 +36,7 @@ export function CashLoadTab({ assignment, note, blockedAttemptCount }) {
   }, [blockedAttemptCount, animated]);
 
   return (
-    <ScreenScrollView ref={scrollViewRef} hasActionBar>
+    <ScreenScrollView ref={scrollViewRef} hasActionBar={hasActionBar}>
       <StopBanners assignment={assignment} />
       {cashLoadLines.length > 0 ? (
         <CashLoadTotalCard assignment={assignment} />

@@ -13,10 +13,11 @@ import { TextCard } from './TextCard';
 
 export const InstructionsTab = memo(function InstructionsTabContent({
   assignment,
+  hasActionBar,
 }) {
   const isFinished = isFinishedStatus(assignment.status);
   return (
-    <ScreenScrollView hasActionBar>
+    <ScreenScrollView hasActionBar={hasActionBar}>
       <StopBanners assignment={assignment} />
       <StatusCard assignment={assignment} />
       <TextCard

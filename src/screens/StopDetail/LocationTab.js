@@ -25,12 +25,13 @@ import { TextCard } from './TextCard';
 export const LocationTab = memo(function LocationTabContent({
   locationId,
   isSelected,
+  hasActionBar,
 }) {
   const location = useSelector(state => selectLocation(state, locationId));
   const isAppActive = useSelector(selectIsAppActive);
   const isScreenFocused = useIsFocused();
   return (
-    <ScreenScrollView hasActionBar>
+    <ScreenScrollView hasActionBar={hasActionBar}>
       <AlarmCodeCard
         location={location}
         isInView={isSelected && isScreenFocused && isAppActive}

@@ -1,9 +1,8 @@
 import { isFinishedStatus } from '@dropline/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDispatch, useSelector } from 'react-redux';
+import { Keyboard } from 'react-native';
+import { useDispatch } from 'react-redux';
 import {
   BottomActionBar,
   Button,
@@ -25,22 +24,19 @@ import { getErrorMessage } from '../../utils/errorMessages';
 import { SkipSheet } from './SkipSheet';
 import { useStartStop } from './useStartStop';
 
-/** The actions that the stop's status and the user's role allow, or only the safe area. */
+/** Whether the stop's status, its date and the user's role allow any action. */
+export function selectHasActions(state, assignment) {
+  return (
+    !selectIsAssignmentReadOnly(state, assignment) &&
+    (!isFinishedStatus(assignment.status) || selectIsSupervisor(state))
+  );
+}
+
 export function StopActionBar(props) {
   const { assignment } = props;
-  const insets = useSafeAreaInsets();
-  const isSupervisor = useSelector(selectIsSupervisor);
-  const isReadOnly = useSelector(state =>
-    selectIsAssignmentReadOnly(state, assignment),
-  );
-  const isFinished = isFinishedStatus(assignment.status);
-
-  if (isReadOnly || (isFinished && !isSupervisor)) {
-    return <View style={{ height: insets.bottom }} />;
-  }
   return (
     <BottomActionBar>
-      {isFinished ? (
+      {isFinishedStatus(assignment.status) ? (
         <ReopenButton assignmentId={assignment.id} />
       ) : (
         <WorkButtons {...props} />

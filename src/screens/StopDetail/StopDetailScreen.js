@@ -9,7 +9,7 @@ import { CashLoadTab } from './CashLoadTab';
 import { InstructionsTab } from './InstructionsTab';
 import { LocationTab } from './LocationTab';
 import { RemovedStop } from './RemovedStop';
-import { StopActionBar } from './StopActionBar';
+import { selectHasActions, StopActionBar } from './StopActionBar';
 import { StopHeader } from './StopHeader';
 import { TAB_ROUTES } from './tabRoutes';
 import { useDiscrepancyNote } from './useDiscrepancyNote';
@@ -31,6 +31,9 @@ export function StopDetailScreen({ route }) {
 function StopDetail({ assignment, note }) {
   const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
+  const hasActionBar = useSelector(state =>
+    selectHasActions(state, assignment),
+  );
   const [tabKey, setTabKey] = useState(
     assignment.status === 'in_progress' ? 'cashLoad' : 'instructions',
   );
@@ -49,10 +52,16 @@ function StopDetail({ assignment, note }) {
   function renderScene({ route }) {
     switch (route.key) {
       case 'instructions':
-        return <InstructionsTab assignment={assignment} />;
+        return (
+          <InstructionsTab
+            hasActionBar={hasActionBar}
+            assignment={assignment}
+          />
+        );
       case 'cashLoad':
         return (
           <CashLoadTab
+            hasActionBar={hasActionBar}
             assignment={assignment}
             note={note}
             blockedAttemptCount={blockedAttemptCount}
@@ -61,6 +70,7 @@ function StopDetail({ assignment, note }) {
       default:
         return (
           <LocationTab
+            hasActionBar={hasActionBar}
             locationId={assignment.locationId}
             isSelected={tabKey === 'location'}
           />
@@ -88,12 +98,14 @@ function StopDetail({ assignment, note }) {
         initialLayout={{ width }}
         animationEnabled={!isMotionReduced}
       />
-      <StopActionBar
-        assignment={assignment}
-        note={note}
-        onStarted={showStartedStop}
-        onCompletionBlocked={showBlockedCompletion}
-      />
+      {hasActionBar && (
+        <StopActionBar
+          assignment={assignment}
+          note={note}
+          onStarted={showStartedStop}
+          onCompletionBlocked={showBlockedCompletion}
+        />
+      )}
     </Screen>
   );
 }
