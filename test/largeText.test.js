@@ -4,8 +4,8 @@ import { press, renderApp } from './renderApp';
 import {
   renderStartedStop,
   renderStopDetail,
-  tickAllLines,
-} from './stopDetailActions';
+  markAllLinesDone,
+} from './stopDetailHelpers';
 import { setFontScale } from './windowDimensions';
 
 beforeEach(() => setFontScale(2));
@@ -27,7 +27,7 @@ test('lists the cash load without columns', async () => {
 test('completes a stop from the list without columns', async () => {
   const app = await renderStartedStop();
 
-  await tickAllLines();
+  await markAllLinesDone();
   await press('Complete');
 
   expect(app.getServerAssignment().status).toBe('completed');

@@ -27,7 +27,7 @@ export function createAppServices(server, userId) {
 }
 
 /** Runs `action`, then lets storage, sync and rendering finish. No time passes. */
-export async function settle(action) {
+export async function runAndFlush(action) {
   await act(async () => {
     action?.();
     await flushPromises();
@@ -36,19 +36,20 @@ export async function settle(action) {
   await act(flushPromises);
 }
 
-export function passTime(durationMs) {
+/** `advanceTime` for a test that has rendered components. */
+export function advanceAppTime(durationMs) {
   return act(() => advanceTime(durationMs));
 }
 
-/** Presses the control with that accessible name, and settles. */
+/** Presses the control with that accessible name, and waits for the result. */
 export function press(name, role = 'button') {
   const control = screen.getByRole(role, { name });
-  return settle(() => fireEvent.press(control));
+  return runAndFlush(() => fireEvent.press(control));
 }
 
 export function enterText(label, text) {
   const field = screen.getByLabelText(label);
-  return settle(() => fireEvent.changeText(field, text));
+  return runAndFlush(() => fireEvent.changeText(field, text));
 }
 
 /**
@@ -62,21 +63,21 @@ export async function renderApp({
   services = createAppServices(server, userId),
   isSignedIn = true,
 } = {}) {
-  async function launch() {
+  async function launchApp() {
     render(
       <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
         <App services={services} />
       </SafeAreaProvider>,
     );
-    await settle();
+    await runAndFlush();
   }
 
   function setOnline(isOnline) {
     services.connection.isOffline = !isOnline;
-    return settle(() => services.network.emit(isOnline));
+    return runAndFlush(() => services.network.emit(isOnline));
   }
 
-  await launch();
+  await launchApp();
   if (isSignedIn) {
     await press('Sign in with your organization');
   }
@@ -87,24 +88,27 @@ export async function renderApp({
     goOnline: () => setOnline(true),
     /** Returning to the foreground uploads and downloads. */
     sync: () =>
-      settle(() => {
+      runAndFlush(() => {
         services.appState.emit('background');
         services.appState.emit('active');
       }),
-    setAppState: appState => settle(() => services.appState.emit(appState)),
+    setAppState: appState =>
+      runAndFlush(() => services.appState.emit(appState)),
     restart() {
       screen.unmount();
-      return launch();
+      return launchApp();
     },
   };
 }
 
-/** Renders Dana's app offline, with the write of the controller `thunk` in its queue. */
-export async function renderAppWithQueuedWrite(thunk) {
+/** Renders Dana's app offline, with the writes of `thunks` in its queue. */
+export async function renderAppWithQueuedWrites(...thunks) {
   const server = createTestServer();
   const device = await signInDevice(server);
   await device.goOffline();
-  await device.run(thunk);
+  for (const thunk of thunks) {
+    await device.run(thunk);
+  }
   device.stop();
   const services = { ...createAppServices(server), ...device.services };
   return renderApp({ server, services, isSignedIn: false });

@@ -4,7 +4,7 @@ import { OverlayProvider } from '../src/components/OverlayProvider';
 import { ServicesContext } from '../src/hooks/useServices';
 import { AppThemeProvider } from '../src/theme';
 import { systemClock } from '../src/utils/systemClock';
-import { settle, WINDOW_METRICS } from './renderApp';
+import { runAndFlush, WINDOW_METRICS } from './renderApp';
 
 const SERVICES = { clock: systemClock };
 
@@ -23,5 +23,5 @@ function DesignSystemProviders({ children }) {
 /** Renders a design-system component without the store or navigation. */
 export function renderComponent(element) {
   render(element, { wrapper: DesignSystemProviders });
-  return settle();
+  return runAndFlush();
 }

@@ -28,7 +28,7 @@ export async function advanceTime(durationMs) {
 export async function launchDevice(services) {
   let runtime;
 
-  async function launch() {
+  async function launchApp() {
     runtime = createRuntime(services);
     await runtime.start();
     await flushPromises();
@@ -53,10 +53,10 @@ export async function launchDevice(services) {
 
   function restart() {
     runtime.stop();
-    return launch();
+    return launchApp();
   }
 
-  await launch();
+  await launchApp();
   return {
     services,
     run,
@@ -73,4 +73,13 @@ export async function signInDevice(server, userId = 'dana') {
   const device = await launchDevice(createFakeServices(server, userId));
   await device.run(signIn());
   return device;
+}
+
+/** Signs `userId` in on a second phone, which uploads after each of `thunks`. */
+export async function runOnOtherDevice(server, thunks, userId = 'dana') {
+  const device = await signInDevice(server, userId);
+  for (const thunk of thunks) {
+    await device.run(thunk);
+  }
+  device.stop();
 }

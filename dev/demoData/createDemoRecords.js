@@ -54,9 +54,9 @@ const COIN = {
 
 // Older than any edit in the app, so that loading the data again undoes none.
 const CONTACT_UPDATED_AT = '2025-01-06T15:00:00.000Z';
-const DAILY_SITE_COUNT = 10;
+const DAILY_LOCATION_COUNT = 10;
 
-const SITES = ROUTES.flatMap(route =>
+const DEMO_LOCATIONS = ROUTES.flatMap(route =>
   LOCATIONS_BY_ROUTE[route.id].map(
     ([name, address, lat, lng, profileName], indexInRoute) => ({
       id: `${route.id}-${indexInRoute + 1}`,
@@ -66,7 +66,7 @@ const SITES = ROUTES.flatMap(route =>
       profile: LOCATION_PROFILES[profileName],
     }),
   ),
-).map((site, index) => ({ ...site, index }));
+).map((location, index) => ({ ...location, index }));
 
 function pickItem(items, index) {
   return items[index % items.length];
@@ -142,29 +142,29 @@ function createCashLoadLines({ index, profile }, assignmentId) {
   }));
 }
 
-/** The first sites of a route are visited daily, and the others in turns. */
+/** The first locations of a route are visited daily, and the others in turns. */
 function isScheduled({ indexInRoute }, date) {
   const dayOfYear = moment(date).dayOfYear();
   return (
-    indexInRoute < DAILY_SITE_COUNT || (indexInRoute + dayOfYear) % 2 === 0
+    indexInRoute < DAILY_LOCATION_COUNT || (indexInRoute + dayOfYear) % 2 === 0
   );
 }
 
 function createAssignments(route, date) {
-  return SITES.filter(
-    site => site.route === route && isScheduled(site, date),
-  ).map((site, sequenceIndex) => {
-    const id = `${date}-${site.id}`;
+  return DEMO_LOCATIONS.filter(
+    location => location.route === route && isScheduled(location, date),
+  ).map((location, sequenceIndex) => {
+    const id = `${date}-${location.id}`;
     return {
       id,
       date,
-      locationId: site.id,
+      locationId: location.id,
       collectorId: route.collectorId,
       routeId: route.id,
       sequence: sequenceIndex + 1,
-      instructions: pickItem(INSTRUCTIONS, site.index),
-      specialNotes: pickItem(SPECIAL_NOTES, site.index),
-      cashLoadLines: createCashLoadLines(site, id),
+      instructions: pickItem(INSTRUCTIONS, location.index),
+      specialNotes: pickItem(SPECIAL_NOTES, location.index),
+      cashLoadLines: createCashLoadLines(location, id),
     };
   });
 }
@@ -184,9 +184,9 @@ export function createDemoRecords(today) {
   return {
     users: USERS,
     routes: ROUTES.map(({ id, name }) => ({ id, name })),
-    locations: SITES.map(createLocation),
-    equipment: SITES.flatMap(createEquipment),
-    contacts: SITES.flatMap(createContacts),
+    locations: DEMO_LOCATIONS.map(createLocation),
+    equipment: DEMO_LOCATIONS.flatMap(createEquipment),
+    contacts: DEMO_LOCATIONS.flatMap(createContacts),
     assignments: dates.flatMap(date =>
       ROUTES.flatMap(route => createAssignments(route, date)),
     ),

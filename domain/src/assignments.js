@@ -23,7 +23,7 @@ export function isFinishedStatus(status) {
   return status === 'completed' || status === 'skipped';
 }
 
-export function satisfiesCompletionRule(cashLoadLines, discrepancyNote) {
+export function isCompletionRuleMet(cashLoadLines, discrepancyNote) {
   return (
     cashLoadLines.every(line => line.done) ||
     trimToNull(discrepancyNote) !== null
@@ -49,9 +49,9 @@ function findPermissionError(assignment, update, context) {
   if (!canAccessCollector(actor, assignment.collectorId)) {
     return 'not_assigned';
   }
-  const requiresSupervisor =
+  const isSupervisorRequired =
     update.collectorId !== undefined || update.status === 'pending';
-  if (requiresSupervisor && !isSupervisor(actor)) {
+  if (isSupervisorRequired && !isSupervisor(actor)) {
     return 'supervisor_required';
   }
   const actionAt = isCompletionWithStart(assignment, update)
@@ -109,7 +109,11 @@ function findFieldError(assignment, update) {
   return null;
 }
 
-function reassign(assignment, update, { newCollector, nextSequence }) {
+function reassignAssignment(
+  assignment,
+  update,
+  { newCollector, nextSequence },
+) {
   const { collectorId, status, doneLineIds, discrepancyNote } = update;
   if (
     [status, doneLineIds, discrepancyNote].some(value => value !== undefined)
@@ -143,13 +147,13 @@ function applyWorkFields(assignment, update) {
   };
 }
 
-function complete(assignment, update, updatedAt) {
+function completeAssignment(assignment, update, updatedAt) {
   const discrepancyNote = hasOutdatedCashLoad(assignment, update)
     ? [assignment.discrepancyNote, CASH_LOAD_CHANGED_NOTE]
         .filter(Boolean)
         .join('\n')
     : assignment.discrepancyNote;
-  if (!satisfiesCompletionRule(assignment.cashLoadLines, discrepancyNote)) {
+  if (!isCompletionRuleMet(assignment.cashLoadLines, discrepancyNote)) {
     return { errorCode: 'completion_blocked' };
   }
   return {
@@ -165,7 +169,7 @@ function complete(assignment, update, updatedAt) {
   };
 }
 
-function reopen(assignment) {
+function reopenAssignment(assignment) {
   return {
     ...assignment,
     status: 'pending',
@@ -188,7 +192,7 @@ function applyStatus(assignment, update, updatedAt) {
         record: { ...assignment, status: 'in_progress', startedAt: updatedAt },
       };
     case 'completed':
-      return complete(assignment, update, updatedAt);
+      return completeAssignment(assignment, update, updatedAt);
     case 'skipped':
       return {
         record: {
@@ -198,7 +202,7 @@ function applyStatus(assignment, update, updatedAt) {
         },
       };
     case 'pending':
-      return { record: reopen(assignment) };
+      return { record: reopenAssignment(assignment) };
     default:
       return { record: assignment };
   }
@@ -206,7 +210,7 @@ function applyStatus(assignment, update, updatedAt) {
 
 function applyFields(assignment, update, context) {
   if (update.collectorId !== undefined) {
-    return reassign(assignment, update, context);
+    return reassignAssignment(assignment, update, context);
   }
   const errorCode = findFieldError(assignment, update);
   if (errorCode) {

@@ -18,7 +18,7 @@ export const MAX_BREAK_DURATION_MS = 12 * MS_PER_HOUR;
  *   one and those of the same and the previous date.
  */
 
-function exceedsMaxDuration(startAt, endAt) {
+function isOverMaxDuration(startAt, endAt) {
   return getDurationMs(startAt, endAt) > MAX_BREAK_DURATION_MS;
 }
 
@@ -30,7 +30,7 @@ export function isOpenBreak(breakRecord) {
 export function autoCloseBreak(breakRecord, now) {
   if (
     !isOpenBreak(breakRecord) ||
-    !exceedsMaxDuration(breakRecord.startAt, now)
+    !isOverMaxDuration(breakRecord.startAt, now)
   ) {
     return breakRecord;
   }
@@ -125,7 +125,7 @@ function endBreak(breakRecord, endAt, updatedAt) {
     isAutoClosed: false,
     updatedAt: getLaterTimestamp(breakRecord.updatedAt, updatedAt),
   };
-  return exceedsMaxDuration(startAt, cappedEndAt)
+  return isOverMaxDuration(startAt, cappedEndAt)
     ? autoCloseBreak(reopened, cappedEndAt)
     : { ...reopened, endAt: cappedEndAt };
 }
@@ -144,7 +144,7 @@ function findEditError(edited, { updatedAt, toWorkDate, otherBreaks }) {
   if (endAt <= edited.startAt) {
     return 'break_ends_before_start';
   }
-  if (exceedsMaxDuration(edited.startAt, endAt)) {
+  if (isOverMaxDuration(edited.startAt, endAt)) {
     return 'break_too_long';
   }
   const hasOverlap = otherBreaks
@@ -191,7 +191,7 @@ export function applyBreakUpdate(breakRecord, update, context) {
     return editBreak(autoCloseBreak(breakRecord, updatedAt), update, context);
   }
   // An end made after the 12 hours cannot shorten the auto-closed break.
-  const endAt = exceedsMaxDuration(breakRecord.startAt, updatedAt)
+  const endAt = isOverMaxDuration(breakRecord.startAt, updatedAt)
     ? updatedAt
     : update.endAt;
   return { record: endBreak(breakRecord, endAt, updatedAt) };

@@ -10,7 +10,7 @@ function isStorableCharacter(character) {
 }
 
 /**
- * Removes what the API refuses in any text: NUL, which a paste can contain, and
+ * Removes what the API rejects in any text: NUL, which a paste can contain, and
  * a lone surrogate, which remains when a length limit splits an emoji.
  */
 export function toStorableText(text) {

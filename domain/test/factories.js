@@ -1,4 +1,4 @@
-export const COLLECTOR = { id: 'dana', role: 'collector', active: true };
+const COLLECTOR = { id: 'dana', role: 'collector', active: true };
 export const OTHER_COLLECTOR = {
   id: 'marcus',
   role: 'collector',

@@ -1,14 +1,20 @@
 import { MS_PER_MINUTE } from '@dropline/domain';
 import { expect } from 'vitest';
-import { createContact } from '../support/factories.js';
+import { buildContact } from '../support/factories.js';
 import { describeContract } from './describeContract.js';
 
 /** Adds a stop and signs its collector in. `contact` is not stored yet. */
 async function setUpContact({ server, organization }) {
   const { locationId } = await organization.addAssignment();
   const api = await server.signIn(organization.collector);
-  const contact = createContact({ locationId });
+  const contact = buildContact({ locationId });
   return { api, contact, path: `/contacts/${contact.id}` };
+}
+
+async function setUpStoredContact(fixtures) {
+  const { api, contact, path } = await setUpContact(fixtures);
+  const record = await api.post('/contacts', contact);
+  return { api, contact, path, record };
 }
 
 describeContract('Contacts', test => {
@@ -65,8 +71,10 @@ describeContract('Contacts', test => {
     server,
     organization,
   }) => {
-    const { api, contact, path } = await setUpContact({ server, organization });
-    await api.post('/contacts', contact);
+    const { api, contact, path } = await setUpStoredContact({
+      server,
+      organization,
+    });
 
     expect(await api.patch(path, { role: 'owner' })).toMatchObject({
       ...contact,
@@ -78,8 +86,10 @@ describeContract('Contacts', test => {
     server,
     organization,
   }) => {
-    const { api, contact, path } = await setUpContact({ server, organization });
-    const record = await api.post('/contacts', contact);
+    const { api, path, record } = await setUpStoredContact({
+      server,
+      organization,
+    });
 
     const response = await api.send('PATCH', path, {
       body: { role: 'owner', updatedAt: server.getTimestamp(-MS_PER_MINUTE) },
@@ -95,8 +105,7 @@ describeContract('Contacts', test => {
     server,
     organization,
   }) => {
-    const { api, contact, path } = await setUpContact({ server, organization });
-    await api.post('/contacts', contact);
+    const { api, path } = await setUpStoredContact({ server, organization });
     await api.delete(path);
 
     expect((await api.send('DELETE', path)).status).toBe(204);
@@ -106,8 +115,7 @@ describeContract('Contacts', test => {
     server,
     organization,
   }) => {
-    const { api, contact, path } = await setUpContact({ server, organization });
-    await api.post('/contacts', contact);
+    const { api, path } = await setUpStoredContact({ server, organization });
     await api.delete(path);
 
     expect(

@@ -1,7 +1,7 @@
 import { addDays } from '@dropline/domain';
 import moment from 'moment-timezone';
 import { expect } from 'vitest';
-import { createHours } from '../support/factories.js';
+import { buildHours } from '../support/factories.js';
 import { describeContract } from './describeContract.js';
 
 const LONGITUDE = -89.65;
@@ -88,6 +88,17 @@ describeContract('POST /optimize', test => {
       currentOrderTotals: totals,
       isEstimate: true,
     });
+  });
+
+  test('proposes a shorter order than a poor one', async ({
+    server,
+    organization,
+  }) => {
+    const { body } = await optimizeLocations(
+      { server, organization },
+      POOR_ORDER,
+    );
+
     expect(body.totals.distanceMeters).toBeLessThan(
       body.currentOrderTotals.distanceMeters,
     );
@@ -99,7 +110,7 @@ describeContract('POST /optimize', test => {
   }) => {
     const locations = [
       { lat: 39.8 },
-      { lat: 39.9, hours: createHours('06:00', '10:00') },
+      { lat: 39.9, hours: buildHours('06:00', '10:00') },
     ];
 
     const { body } = await optimizeLocations(

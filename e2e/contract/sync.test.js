@@ -1,6 +1,10 @@
 import { addDays } from '@dropline/domain';
 import { expect } from 'vitest';
-import { createCan, createCassette, createCoin } from '../support/factories.js';
+import {
+  buildCanLine,
+  buildCassetteLine,
+  buildCoinLine,
+} from '../support/factories.js';
 import { describeContract } from './describeContract.js';
 
 const TIMESTAMP = expect.stringMatching(/^\d{4}-\d\d-\d\dT[\d:]{8}\.\d{3}Z$/);
@@ -47,7 +51,11 @@ describeContract('GET /sync', test => {
     server,
     organization,
   }) => {
-    const [cassette, can, coin] = [createCassette(), createCan(), createCoin()];
+    const [cassette, can, coin] = [
+      buildCassetteLine(),
+      buildCanLine(),
+      buildCoinLine(),
+    ];
     const { id } = await organization.addAssignment({
       cashLoadLines: [cassette, can, coin],
     });
@@ -185,7 +193,7 @@ describeContract('Records that the back office sends again', test => {
     organization,
   }) => {
     const assignment = await organization.addAssignment({
-      cashLoadLines: [createCassette()],
+      cashLoadLines: [buildCassetteLine()],
     });
 
     await organization.putRecords({ assignments: [assignment] });
@@ -198,7 +206,7 @@ describeContract('Records that the back office sends again', test => {
     server,
     organization,
   }) => {
-    const [cassette, can] = [createCassette(), createCan()];
+    const [cassette, can] = [buildCassetteLine(), buildCanLine()];
     const assignment = await organization.addAssignment({
       cashLoadLines: [cassette, can],
     });

@@ -1,5 +1,9 @@
 import { expect } from 'vitest';
-import { createCan, createCassette, createCoin } from '../support/factories.js';
+import {
+  buildCanLine,
+  buildCassetteLine,
+  buildCoinLine,
+} from '../support/factories.js';
 import { test } from '../support/flowTest.js';
 import {
   findAccessibilityProblems,
@@ -19,7 +23,7 @@ async function expectNoProblems(
     location: { alarmCode: '4827' },
     contacts: [{}],
     equipment: [{}],
-    cashLoadLines: [createCassette(), createCan(), createCoin()],
+    cashLoadLines: [buildCassetteLine(), buildCanLine(), buildCoinLine()],
   });
   const phone = await openPhone(organization.collector, {
     reducedMotion: 'reduce',

@@ -1,7 +1,7 @@
-import { addDays } from '@dropline/domain';
+import { addDays, MS_PER_MINUTE } from '@dropline/domain';
 import moment from 'moment';
 import { expect } from 'vitest';
-import { createHours } from '../support/factories.js';
+import { buildHours } from '../support/factories.js';
 import { test as flowTest } from '../support/flowTest.js';
 
 const START_POSITION = { lat: 39.8, lng: -89.65 };
@@ -11,7 +11,7 @@ const BEST_ORDER = ['Alder Tap', 'Birch Grill', 'Cedar Lounge', 'Dune Diner'];
 const POOR_ORDER = ['Cedar Lounge', 'Alder Tap', 'Dune Diner', 'Birch Grill'];
 
 /** Returns locations in `POOR_ORDER`, on a line north of the start. */
-function createLocations(hoursByName = {}) {
+function buildLocations(hoursByName = {}) {
   return POOR_ORDER.map(name => ({
     name,
     lat: START_POSITION.lat + 0.03 * (BEST_ORDER.indexOf(name) + 1),
@@ -25,7 +25,7 @@ async function openMapWithStops(
   hoursByName,
 ) {
   const assignments = await organization.addAssignmentsAt(
-    createLocations(hoursByName),
+    buildLocations(hoursByName),
   );
   const phone = await openPhone(organization.collector, {
     controls: { position: START_POSITION },
@@ -114,7 +114,7 @@ test('flags a stop that closes early only when opening hours are not followed', 
   openMap,
 }) => {
   // It is 12:00 to 12:59. The farthest stop is an hour away in the best order.
-  const closesAt = new Date(Date.now() + 45 * 60_000).toLocaleTimeString(
+  const closesAt = new Date(Date.now() + 45 * MS_PER_MINUTE).toLocaleTimeString(
     'en-GB',
     {
       timeZone: organization.timeZone,
@@ -122,7 +122,7 @@ test('flags a stop that closes early only when opening hours are not followed', 
     },
   );
   const { phone, page } = await openMap({
-    'Dune Diner': createHours('06:00', closesAt),
+    'Dune Diner': buildHours('06:00', closesAt),
   });
   await phone.tapButton('Optimize');
   await expect(page.getByText('Best order found')).toBeVisible();
@@ -138,7 +138,7 @@ test('starts a future date at its first stop at 08:00', async ({
   openPhone,
 }) => {
   const date = addDays(organization.today, 1);
-  await organization.addAssignmentsAt(createLocations(), { date });
+  await organization.addAssignmentsAt(buildLocations(), { date });
   const phone = await openPhone(organization.collector);
   await phone.tap(phone.page.getByRole('button', { name: /^Change date/ }));
   await phone.tapButton(moment.utc(date).format('dddd, MMMM D'));

@@ -1,8 +1,8 @@
 import { MS_PER_MINUTE } from '@dropline/domain';
 import { expect } from 'vitest';
-import { createCassette, createCoin } from '../support/factories.js';
+import { buildCassetteLine, buildCoinLine } from '../support/factories.js';
 import { test } from '../support/flowTest.js';
-import { openStop, skipStop, tickLine } from '../support/stopActions.js';
+import { openStop, skipStop, markLineDone } from '../support/stopActions.js';
 
 const REVEAL_DURATION_MS = 30_000;
 
@@ -10,8 +10,8 @@ function addLoadedStop(organization, location) {
   return organization.addAssignment({
     location,
     cashLoadLines: [
-      createCassette({ denomination: 2000, quantity: 100 }),
-      createCoin({ valueCents: 5000 }),
+      buildCassetteLine({ denomination: 2000, quantity: 100 }),
+      buildCoinLine({ valueCents: 5000 }),
     ],
   });
 }
@@ -38,8 +38,8 @@ test('stores a completion and an offline skip in PostgreSQL', async ({
 
   await openStop(phone, 1);
   await phone.tapButton('Start Stop');
-  await tickLine(phone, 'Cassette A');
-  await tickLine(phone, 'Coin Hopper');
+  await markLineDone(phone, 'Cassette A');
+  await markLineDone(phone, 'Coin Hopper');
   await phone.tapButton('Complete');
   await openStop(phone, 2);
   await phone.setControls({ isOffline: true });
@@ -83,7 +83,7 @@ test('acceptance check 5: blocks completion until there is a note', async ({
   const phone = await openPhone(organization.collector);
   await openStop(phone, 1);
   await phone.tapButton('Start Stop');
-  await tickLine(phone, 'Cassette A');
+  await markLineDone(phone, 'Cassette A');
 
   await phone.tapButton('Complete');
 

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
-import { createCassette } from '../support/factories.js';
+import { buildCassetteLine } from '../support/factories.js';
 import { test } from '../support/flowTest.js';
-import { openStop, tickLine } from '../support/stopActions.js';
+import { openStop, markLineDone } from '../support/stopActions.js';
 
 async function switchScope({ page, tap }, name) {
   await tap(page.getByRole('button', { name: 'Show stops for' }));
@@ -29,7 +29,7 @@ test('shows a completion rejected by a reassignment to both collectors, the supe
   const marcus = await organization.addUser({ name: 'Marcus Bell' });
   const assignment = await organization.addAssignment({
     location: { name: 'Northside Tap' },
-    cashLoadLines: [createCassette()],
+    cashLoadLines: [buildCassetteLine()],
   });
   const danaPhone = await openPhone(organization.collector);
   const samPhone = await openPhone(organization.supervisor);
@@ -37,7 +37,7 @@ test('shows a completion rejected by a reassignment to both collectors, the supe
   await danaPhone.setControls({ isOffline: true });
   await danaPhone.tapButton('Start Stop');
   await danaPhone.tapTab('Cash Load');
-  await tickLine(danaPhone, 'Cassette A');
+  await markLineDone(danaPhone, 'Cassette A');
   await danaPhone.tapButton('Complete');
   await switchScope(samPhone, 'Dana Reyes');
   await reassignPendingStops(samPhone, 'Marcus Bell');

@@ -1,7 +1,7 @@
 import {
   isFinishedStatus,
   isOpenBreak,
-  satisfiesCompletionRule,
+  isCompletionRuleMet,
 } from '@dropline/domain';
 import { expect } from 'vitest';
 import { indexById } from '../../src/store/records.js';
@@ -10,7 +10,7 @@ import {
   selectSession,
   selectUnsavedWrites,
 } from '../../src/store/selectors/index.js';
-import { DATES } from './world.js';
+import { DATES } from './environment.js';
 
 /** Each write and the event that it causes share one signature. */
 function getWriteSignature({ type, payload }) {
@@ -94,7 +94,11 @@ function expectRejectionsRecorded(device, events) {
   );
 }
 
-function expectCompletionsRejectedOnlyAfterOtherChanges(device, events, world) {
+function expectCompletionsRejectedOnlyAfterOtherChanges(
+  device,
+  events,
+  environment,
+) {
   const changedByOthers = events
     .filter(
       event => !isRejectionEvent(event) && event.actorId !== device.userId,
@@ -104,9 +108,10 @@ function expectCompletionsRejectedOnlyAfterOtherChanges(device, events, world) {
     device,
     status => status === 'completed',
   )) {
-    expect([...changedByOthers, ...world.withdrawnAssignmentIds]).toContain(
-      assignmentId,
-    );
+    expect([
+      ...changedByOthers,
+      ...environment.withdrawnAssignmentIds,
+    ]).toContain(assignmentId);
   }
 }
 
@@ -144,10 +149,7 @@ function expectInvariants({ assignments, breaks }) {
     ({ status }) => status === 'completed',
   )) {
     expect(
-      satisfiesCompletionRule(
-        assignment.cashLoadLines,
-        assignment.discrepancyNote,
-      ),
+      isCompletionRuleMet(assignment.cashLoadLines, assignment.discrepancyNote),
     ).toBe(true);
     expect(Date.parse(assignment.startedAt)).toBeLessThanOrEqual(
       Date.parse(assignment.completedAt),
@@ -155,11 +157,11 @@ function expectInvariants({ assignments, breaks }) {
   }
 }
 
-async function readServerState(world) {
-  const supervisor = await world.signIn('supervisor');
+async function readServerState(environment) {
+  const supervisor = await environment.signIn('supervisor');
   const snapshots = await Promise.all(DATES.map(date => supervisor.sync(date)));
   const assignmentsByDate = await Promise.all(
-    DATES.map(date => world.backOffice.getAssignments(date)),
+    DATES.map(date => environment.backOffice.getAssignments(date)),
   );
   return {
     assignments: assignmentsByDate.flat(),
@@ -170,13 +172,13 @@ async function readServerState(world) {
   };
 }
 
-/** Checks the promises that hold once every device has reconnected and synced. */
-export async function expectNoLostWork(world) {
-  const events = await world.backOffice.getEvents();
-  const serverState = await readServerState(world);
+/** Checks the invariants that hold once every device has reconnected and synced. */
+export async function expectNoLostWork(environment) {
+  const events = await environment.backOffice.getEvents();
+  const serverState = await readServerState(environment);
 
   expectInvariants(serverState);
-  for (const device of world.devices) {
+  for (const device of environment.devices) {
     expect(selectSession(device.getState())).toMatchObject({
       status: 'signed_in',
       endReason: null,
@@ -184,7 +186,7 @@ export async function expectNoLostWork(world) {
     expect(selectQueuedWrites(device.getState())).toEqual([]);
     expectWritesAppliedOnce(device, events);
     expectRejectionsRecorded(device, events);
-    expectCompletionsRejectedOnlyAfterOtherChanges(device, events, world);
+    expectCompletionsRejectedOnlyAfterOtherChanges(device, events, environment);
     expectDeviceShowsServerState(device, serverState);
   }
 }

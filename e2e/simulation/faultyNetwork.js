@@ -1,8 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import { MS_PER_MINUTE } from '@dropline/domain';
 import { rejectOnAbort } from '../../dev/fakeServer/abortable.js';
+import { createApiError } from '../../test/fakes/createFakeConnection.js';
 
-const NEVER = new Promise(() => {});
+const PENDING_PROMISE = new Promise(() => {});
 
 // No network holds a request for as long as an access token lives. A refresh that
 // late would be indistinguishable from a stolen token, and revokes the session.
@@ -12,17 +13,6 @@ function throwNetworkError() {
   throw new TypeError('Network request failed');
 }
 
-function createServerError(status) {
-  return Response.json(
-    {
-      code: 'internal_error',
-      message: 'Injected fault.',
-      requestId: 'simulation',
-    },
-    { status, headers: { 'Dropline-Api-Version': '1' } },
-  );
-}
-
 /**
  * Each fault handles one request. `send()` passes it to the server, and
  * `waitForDelivery()` resolves with its delay at the next `deliverDelayed` step.
@@ -30,9 +20,9 @@ function createServerError(status) {
 const FAULTS = {
   lostRequest: throwNetworkError,
   lostResponse: ({ send }) => send().then(throwNetworkError),
-  errorBeforeCommit: () => createServerError(500),
-  errorAfterCommit: ({ send }) => send().then(() => createServerError(503)),
-  timeout: ({ send }) => send().then(() => NEVER),
+  errorBeforeCommit: () => createApiError(500),
+  errorAfterCommit: ({ send }) => send().then(() => createApiError(503)),
+  timeout: ({ send }) => send().then(() => PENDING_PROMISE),
   async delayedRequest({ send, waitForDelivery }) {
     const delayMs = await waitForDelivery();
     return delayMs <= MAX_REQUEST_DELAY_MS ? send() : throwNetworkError();

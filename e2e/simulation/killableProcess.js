@@ -1,6 +1,6 @@
 import { createRuntime } from '../../src/controllers/createRuntime.js';
 
-const NEVER = new Promise(() => {});
+const PENDING_PROMISE = new Promise(() => {});
 
 /**
  * Runs the app on `services` until it is killed. A killed process stores and
@@ -42,9 +42,10 @@ export function startKillableProcess(services, shouldKill) {
 
   const runtime = createRuntime({
     ...services,
-    fetch: request => (appProcess.isKilled ? NEVER : services.fetch(request)),
-    secureStore: guardStorage(services.secureStore, NEVER),
-    keyValueStorage: guardStorage(services.keyValueStorage, NEVER),
+    fetch: request =>
+      appProcess.isKilled ? PENDING_PROMISE : services.fetch(request),
+    secureStore: guardStorage(services.secureStore, PENDING_PROMISE),
+    keyValueStorage: guardStorage(services.keyValueStorage, PENDING_PROMISE),
     encryptedCache: guardStorage(services.encryptedCache, undefined),
   });
   appProcess.store = runtime.store;

@@ -2,12 +2,12 @@ import { REQUEST_TIMEOUT_MS } from '../../src/api/createApiClient.js';
 import { openDate, syncNow } from '../../src/controllers/syncController.js';
 import { expectNoLostWork } from './expectations.js';
 import { runStep } from './steps.js';
-import { DATES } from './world.js';
+import { DATES } from './environment.js';
 
 const STEP_DURATION_MS = 250;
 
 /** Waits for the devices to finish, launching again each one that was killed. */
-async function settle({ network, devices }) {
+async function waitForDevices({ network, devices }) {
   await network.waitUntilIdle();
   while (devices.some(device => device.isKilled())) {
     devices
@@ -17,39 +17,41 @@ async function settle({ network, devices }) {
   }
 }
 
-async function removeFaultsAndUpload(world) {
-  for (const device of world.devices) {
+async function removeFaultsAndUpload(environment) {
+  for (const device of environment.devices) {
     device.faultNames = [];
     device.checkpointsUntilKill = Infinity;
     device.isOffline = false;
   }
-  world.clock.advance(REQUEST_TIMEOUT_MS);
-  await settle(world);
-  await Promise.all(world.devices.map(device => device.dispatch(syncNow())));
+  environment.clock.advance(REQUEST_TIMEOUT_MS);
+  await waitForDevices(environment);
+  await Promise.all(
+    environment.devices.map(device => device.dispatch(syncNow())),
+  );
   // The oldest requests arrive last, long after their retries.
-  world.network.deliverDelayed();
-  await settle(world);
+  environment.network.deliverDelayed();
+  await waitForDevices(environment);
 }
 
-async function downloadAllDates(world) {
-  for (const device of world.devices) {
+async function downloadAllDates(environment) {
+  for (const device of environment.devices) {
     DATES.forEach(date => device.dispatch(openDate(date)));
   }
-  await settle(world);
+  await waitForDevices(environment);
 }
 
-export async function runSchedule(world, steps) {
+export async function runSchedule(environment, steps) {
   try {
     for (const step of steps) {
-      await runStep(world, step);
-      await settle(world);
-      world.clock.advance(STEP_DURATION_MS);
-      await settle(world);
+      await runStep(environment, step);
+      await waitForDevices(environment);
+      environment.clock.advance(STEP_DURATION_MS);
+      await waitForDevices(environment);
     }
-    await removeFaultsAndUpload(world);
-    await downloadAllDates(world);
-    await expectNoLostWork(world);
+    await removeFaultsAndUpload(environment);
+    await downloadAllDates(environment);
+    await expectNoLostWork(environment);
   } finally {
-    world.devices.forEach(device => device.kill());
+    environment.devices.forEach(device => device.kill());
   }
 }

@@ -4,7 +4,7 @@ import { expect } from 'vitest';
 import { syncNow } from '../../src/controllers/syncController.js';
 import { FAULT_NAMES } from './faultyNetwork.js';
 import { listOtherActions, listStopActions } from './userActions.js';
-import { COLLECTOR_IDS, USER_IDS } from './world.js';
+import { COLLECTOR_IDS, USER_IDS } from './environment.js';
 
 const MIN_STEP_COUNT = 15;
 const MAX_STEP_COUNT = 45;
@@ -17,7 +17,7 @@ function pickItem(items, choice) {
 }
 
 /** An action that reports success must have added exactly one write. */
-async function performAction(world, device, thunk) {
+async function performAction(environment, device, thunk) {
   if (!thunk) {
     return;
   }
@@ -27,7 +27,7 @@ async function performAction(world, device, thunk) {
   device.dispatch(thunk).then(value => {
     result = value;
   });
-  await world.network.waitUntilIdle();
+  await environment.network.waitUntilIdle();
   if (!device.isKilled()) {
     expect(device.writesById.size - previousWriteCount).toBe(
       result.errorCode ? 0 : 1,
@@ -35,45 +35,45 @@ async function performAction(world, device, thunk) {
   }
 }
 
-async function exportAssignment(world, choice, changeRecord) {
-  const record = pickItem(world.exportedAssignments, choice);
+async function exportAssignment(environment, choice, changeRecord) {
+  const record = pickItem(environment.exportedAssignments, choice);
   changeRecord(record);
-  await world.backOffice.putRecords({ assignments: [record] });
+  await environment.backOffice.putRecords({ assignments: [record] });
 }
 
-/** `run(world, device, choice)` performs a step; `choice` picks among its options. */
+/** `run(environment, device, choice)` performs a step; `choice` picks among its options. */
 const STEPS = {
   changeStop: {
     weight: 30,
-    run: (world, device, choice) =>
+    run: (environment, device, choice) =>
       performAction(
-        world,
+        environment,
         device,
         pickItem(listStopActions(device.getState()), choice),
       ),
   },
   changeOtherRecord: {
     weight: 10,
-    run: (world, device, choice) =>
+    run: (environment, device, choice) =>
       performAction(
-        world,
+        environment,
         device,
         pickItem(listOtherActions(device.getState()), choice),
       ),
   },
   sync: {
     weight: 3,
-    run(world, device) {
+    run(environment, device) {
       device.dispatch(syncNow());
     },
   },
   toggleConnection: {
     weight: 8,
-    run: (world, device) => device.setOffline(!device.isOffline),
+    run: (environment, device) => device.setOffline(!device.isOffline),
   },
   injectFault: {
     weight: 12,
-    run(world, device, choice) {
+    run(environment, device, choice) {
       const healthyRequestCount = Math.floor(choice / FAULT_NAMES.length) % 2;
       device.faultNames.push(
         ...Array(healthyRequestCount).fill(null),
@@ -81,51 +81,54 @@ const STEPS = {
       );
     },
   },
-  deliverDelayed: { weight: 2, run: world => world.network.deliverDelayed() },
-  killNow: { weight: 2, run: (world, device) => device.kill() },
+  deliverDelayed: {
+    weight: 2,
+    run: environment => environment.network.deliverDelayed(),
+  },
+  killNow: { weight: 2, run: (environment, device) => device.kill() },
   killDuringStorage: {
     weight: 6,
-    run(world, device, choice) {
+    run(environment, device, choice) {
       device.checkpointsUntilKill = 1 + (choice % 16);
     },
   },
   skewClock: {
     weight: 3,
-    run(world, device, choice) {
+    run(environment, device, choice) {
       device.clockSkewMs = pickItem(CLOCK_SKEWS_MS, choice);
     },
   },
   advanceTime: {
     weight: 5,
-    run: (world, device, choice) =>
-      world.clock.advance(pickItem(TIME_STEPS_MS, choice)),
+    run: (environment, device, choice) =>
+      environment.clock.advance(pickItem(TIME_STEPS_MS, choice)),
   },
   backOfficeChangesLoad: {
     weight: 2,
-    run: (world, device, choice) =>
-      exportAssignment(world, choice, record => {
+    run: (environment, device, choice) =>
+      exportAssignment(environment, choice, record => {
         record.cashLoadLines[0].quantity += 10;
       }),
   },
   backOfficeReassigns: {
     weight: 1,
-    run: (world, device, choice) =>
-      exportAssignment(world, choice, record => {
+    run: (environment, device, choice) =>
+      exportAssignment(environment, choice, record => {
         record.collectorId = COLLECTOR_IDS.find(
           id => id !== record.collectorId,
         );
-        world.withdrawnAssignmentIds.add(record.id);
+        environment.withdrawnAssignmentIds.add(record.id);
       }),
   },
   backOfficeRemoves: {
     weight: 1,
-    async run(world, device, choice) {
-      const { id } = pickItem(world.exportedAssignments, choice);
-      const { status } = await world.backOffice.delete(
+    async run(environment, device, choice) {
+      const { id } = pickItem(environment.exportedAssignments, choice);
+      const { status } = await environment.backOffice.delete(
         `/backoffice/assignments/${id}`,
       );
       if (status === 204) {
-        world.withdrawnAssignmentIds.add(id);
+        environment.withdrawnAssignmentIds.add(id);
       }
     },
   },
@@ -145,7 +148,9 @@ export const scheduleArbitrary = fc.array(
   { minLength: MIN_STEP_COUNT, maxLength: MAX_STEP_COUNT, size: 'max' },
 );
 
-export function runStep(world, { name, userId, choice }) {
-  const device = world.devices.find(candidate => candidate.userId === userId);
-  return STEPS[name].run(world, device, choice);
+export function runStep(environment, { name, userId, choice }) {
+  const device = environment.devices.find(
+    candidate => candidate.userId === userId,
+  );
+  return STEPS[name].run(environment, device, choice);
 }

@@ -7,7 +7,7 @@ import { createTestDatabase } from '../../server/test/database.js';
 import { TEST_ENV } from '../../server/test/testServer.js';
 import { runSchedule } from './runSchedule.js';
 import { scheduleArbitrary } from './steps.js';
-import { createWorldFactory } from './world.js';
+import { createEnvironmentFactory } from './environment.js';
 
 const SCHEDULE_COUNT = Number(process.env.SIMULATION_SCHEDULE_COUNT ?? 40);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
@@ -15,7 +15,7 @@ const NO_TIMEOUT = { timeout: 0 };
 
 let database;
 let db;
-let createWorld;
+let createEnvironment;
 
 beforeAll(async () => {
   database = await createTestDatabase();
@@ -24,7 +24,7 @@ beforeAll(async () => {
     DATABASE_URL: database.databaseUrl,
   });
   db = createDatabase(config, createLogger('error'));
-  createWorld = createWorldFactory({ config, db });
+  createEnvironment = createEnvironmentFactory({ config, db });
 });
 
 afterAll(async () => {
@@ -34,7 +34,7 @@ afterAll(async () => {
 
 function defineProperty(networkOptions) {
   return fc.asyncProperty(scheduleArbitrary, async steps =>
-    runSchedule(await createWorld(networkOptions), steps),
+    runSchedule(await createEnvironment(networkOptions), steps),
   );
 }
 

@@ -31,7 +31,7 @@ import {
   selectUser,
   selectVisibleAssignments,
 } from '../../src/store/selectors/index.js';
-import { COLLECTOR_IDS } from './world.js';
+import { COLLECTOR_IDS } from './environment.js';
 
 const LOCATION_ID = 'location';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 // Records in the format of PUT /backoffice/records.
 
-export function createUser(fields) {
+export function buildUser(fields) {
   const id = fields?.id ?? randomUUID();
   return {
     id,
@@ -15,11 +15,11 @@ export function createUser(fields) {
   };
 }
 
-export function createRoute(fields) {
+export function buildRoute(fields) {
   return { id: randomUUID(), name: 'North Loop', ...fields };
 }
 
-export function createLocation(fields) {
+export function buildLocation(fields) {
   return {
     id: randomUUID(),
     name: 'The Copper Kettle',
@@ -33,12 +33,12 @@ export function createLocation(fields) {
 }
 
 /** The same opening interval on every weekday. */
-export function createHours(open, close) {
+export function buildHours(open, close) {
   const week = [0, 1, 2, 3, 4, 5, 6].map(weekday => [weekday, { open, close }]);
   return Object.fromEntries(week);
 }
 
-export function createEquipment(fields) {
+export function buildEquipment(fields) {
   return {
     id: randomUUID(),
     name: 'Machine 1',
@@ -49,7 +49,7 @@ export function createEquipment(fields) {
   };
 }
 
-export function createContact(fields) {
+export function buildContact(fields) {
   return {
     id: randomUUID(),
     name: 'Marta Okafor',
@@ -59,7 +59,7 @@ export function createContact(fields) {
   };
 }
 
-export function createCassette(fields) {
+export function buildCassetteLine(fields) {
   return {
     id: randomUUID(),
     kind: 'cassette',
@@ -70,7 +70,7 @@ export function createCassette(fields) {
   };
 }
 
-export function createCan(fields) {
+export function buildCanLine(fields) {
   return {
     id: randomUUID(),
     kind: 'validator_can',
@@ -80,7 +80,7 @@ export function createCan(fields) {
   };
 }
 
-export function createCoin(fields) {
+export function buildCoinLine(fields) {
   return {
     id: randomUUID(),
     kind: 'coin',
@@ -92,7 +92,7 @@ export function createCoin(fields) {
   };
 }
 
-export function createAssignment(fields) {
+export function buildAssignment(fields) {
   return {
     id: randomUUID(),
     instructions: 'Refill the redemption terminal.',

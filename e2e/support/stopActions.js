@@ -6,7 +6,7 @@ export function openStop(phone, sequence) {
 }
 
 /** `lineName` is the start of the line's label, such as "Cassette A". */
-export function tickLine(phone, lineName) {
+export function markLineDone(phone, lineName) {
   return phone.tap(phone.page.getByRole('checkbox', { name: lineName }));
 }
 

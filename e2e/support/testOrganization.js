@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import moment from 'moment-timezone';
 import {
-  createAssignment,
-  createContact,
-  createEquipment,
-  createLocation,
-  createRoute,
-  createUser,
+  buildAssignment,
+  buildContact,
+  buildEquipment,
+  buildLocation,
+  buildRoute,
+  buildUser,
 } from './factories.js';
 
 const NOON_HOUR = 12;
@@ -29,9 +29,9 @@ export function createOrganizationRecord(clock) {
  */
 export async function createTestOrganization({ record, clock, putRecords }) {
   const today = moment.tz(clock.now(), record.timeZone).format('YYYY-MM-DD');
-  const collector = createUser({ name: 'Dana Reyes' });
-  const supervisor = createUser({ name: 'Sam Vega', role: 'supervisor' });
-  const route = createRoute();
+  const collector = buildUser({ name: 'Dana Reyes' });
+  const supervisor = buildUser({ name: 'Sam Vega', role: 'supervisor' });
+  const route = buildRoute();
   const sequencesByDay = new Map();
   await putRecords({ users: [collector, supervisor], routes: [route] });
 
@@ -42,7 +42,7 @@ export async function createTestOrganization({ record, clock, putRecords }) {
   }
 
   async function addUser(fields) {
-    const user = createUser(fields);
+    const user = buildUser(fields);
     await putRecords({ users: [user] });
     return user;
   }
@@ -55,9 +55,9 @@ export async function createTestOrganization({ record, clock, putRecords }) {
       equipment,
       ...fields
     } = options;
-    const location = createLocation({ routeId: route.id, ...locationFields });
+    const location = buildLocation({ routeId: route.id, ...locationFields });
     const locationId = location.id;
-    const assignment = createAssignment({
+    const assignment = buildAssignment({
       date: today,
       collectorId: collector.id,
       routeId: location.routeId,
@@ -67,9 +67,9 @@ export async function createTestOrganization({ record, clock, putRecords }) {
     assignment.sequence ??= takeNextSequence(assignment);
     await putRecords({
       locations: [location],
-      contacts: contacts?.map(item => createContact({ locationId, ...item })),
+      contacts: contacts?.map(item => buildContact({ locationId, ...item })),
       equipment: equipment?.map(item =>
-        createEquipment({ locationId, ...item }),
+        buildEquipment({ locationId, ...item }),
       ),
       assignments: [assignment],
     });

@@ -17,7 +17,7 @@ export class ApiError extends Error {
   }
 }
 
-/** The server refused the refresh token. */
+/** The server rejected the refresh token. */
 export class SessionEndedError extends Error {
   name = 'SessionEndedError';
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { passTime, press } from '../../test/renderApp';
+import { advanceAppTime, press } from '../../test/renderApp';
 import { renderComponent } from '../../test/renderComponent';
 import { Amount, AmountVisibilityProvider } from './Amount';
 
@@ -35,7 +35,7 @@ test('hides the amount again 15 seconds after the tap', async () => {
   await renderAmount({ shouldHide: true });
   await press('Show cash amounts');
 
-  await passTime(15_000);
+  await advanceAppTime(15_000);
 
   expect(screen.queryByText('$2,050.00')).toBeNull();
 });

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderAppWithQueuedWrite } from '../../test/renderApp';
-import { getStopNames } from '../../test/stopList';
+import { press, renderAppWithQueuedWrites } from '../../test/renderApp';
+import { getStopNames } from '../../test/stopListHelpers';
 import { skipAssignment } from '../controllers/assignmentController';
 
 /** Opens a date picker that throws while rendering. */
 async function renderCrashedApp() {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const app = await renderAppWithQueuedWrite(
+  const app = await renderAppWithQueuedWrites(
     skipAssignment('stop-1', 'Closed'),
   );
   app.services.DateTimePicker = () => {

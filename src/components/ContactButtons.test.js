@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildContact } from '../../test/factories';
 import { press } from '../../test/renderApp';
-import { queryButton, renderLocationTab } from '../../test/stopDetailActions';
+import { queryButton, renderLocationTab } from '../../test/stopDetailHelpers';
 
 function renderContact(overrides) {
   return renderLocationTab({ contacts: [buildContact(overrides)] });

@@ -1,11 +1,11 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { buildRecords, buildUser } from '../../test/factories';
-import { enterText, press, settle } from '../../test/renderApp';
+import { enterText, press, runAndFlush } from '../../test/renderApp';
 import {
   queryButton,
   renderStartedStop,
   renderStopDetail,
-} from '../../test/stopDetailActions';
+} from '../../test/stopDetailHelpers';
 
 async function renderReassignSheet() {
   const records = buildRecords();
@@ -78,7 +78,9 @@ test('moves the stop after the confirmation', async () => {
   await press(/^Marcus Bell/);
   const [dialog] = screen.getAllByLabelText('Reassign to Marcus Bell?');
 
-  await settle(() => fireEvent.press(within(dialog).getByText('Reassign')));
+  await runAndFlush(() =>
+    fireEvent.press(within(dialog).getByText('Reassign')),
+  );
 
   expect(getServerAssignment().collectorId).toBe('marcus');
 });

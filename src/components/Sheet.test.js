@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal } from 'react-native';
-import { passTime, press, settle } from '../../test/renderApp';
+import { advanceAppTime, press, runAndFlush } from '../../test/renderApp';
 import { renderComponent } from '../../test/renderComponent';
 import { Button } from './Button';
 import { useConfirm, useToast } from './OverlayProvider';
@@ -45,7 +45,7 @@ async function openSheet(onAnswer = () => {}) {
 
 function pressAndroidBack() {
   const topModal = screen.UNSAFE_getAllByType(Modal).pop();
-  return settle(topModal.props.onRequestClose);
+  return runAndFlush(topModal.props.onRequestClose);
 }
 
 describe('sheet', () => {
@@ -62,7 +62,7 @@ describe('sheet', () => {
     await press('Close');
 
     await press('Open');
-    await passTime(EXIT_ANIMATION_MS);
+    await advanceAppTime(EXIT_ANIMATION_MS);
 
     expect(screen.getByText('Options')).toBeOnTheScreen();
   });
@@ -71,7 +71,7 @@ describe('sheet', () => {
     await openSheet();
 
     await press('Save');
-    await passTime(EXIT_ANIMATION_MS);
+    await advanceAppTime(EXIT_ANIMATION_MS);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Saved/);
   });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { press, settle } from '../../test/renderApp';
+import { press, runAndFlush } from '../../test/renderApp';
 import { renderComponent } from '../../test/renderComponent';
 import { Button } from './Button';
 import { DOUBLE_TAP_WINDOW_MS, recordTap } from './doubleTap';
@@ -70,7 +70,7 @@ test('a checkbox counts two quick taps', async () => {
     <Checkbox label="A" isChecked={false} onChange={onChange} />,
   );
 
-  await settle(() => {
+  await runAndFlush(() => {
     tap('checkbox', { timeStamp: 0 });
     tap('checkbox', { timeStamp: 150 });
   });

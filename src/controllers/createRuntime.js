@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createApiClient } from '../api/createApiClient';
 import { createStore } from '../store/createStore';
 import { serverDateReceived } from '../store/deviceSlice';
-import { launch } from './sessionController';
+import { launchApp } from './sessionController';
 import { watchDevice } from './watchDevice';
 import { watchReminders } from './watchReminders';
 
@@ -32,7 +32,7 @@ export function createRuntime(services) {
       watchReminders(store, services),
       watchDevice(store, services),
     ];
-    return store.dispatch(launch());
+    return store.dispatch(launchApp());
   }
 
   function stop() {

@@ -18,7 +18,7 @@ import { openDate, syncNow } from './syncController';
 
 const FAILURE = { errorCode: 'optimize_failed' };
 
-async function setUp({ userId = 'dana', records = buildRecords() } = {}) {
+async function setUpDevice({ userId = 'dana', records = buildRecords() } = {}) {
   const server = createTestServer(records);
   const device = await signInDevice(server, userId);
   return { server, device, ...device.services };
@@ -33,7 +33,7 @@ async function captureRequest(device) {
 
 describe('the start', () => {
   test('is the current position, now', async () => {
-    const { device, geolocation } = await setUp();
+    const { device, geolocation } = await setUpDevice();
 
     expect(await captureRequest(device)).toEqual({
       assignmentIds: ['stop-1', 'stop-2', 'stop-3'],
@@ -45,7 +45,7 @@ describe('the start', () => {
   test.each([{ permission: 'denied' }, { position: null }])(
     'is the first pending stop with %j',
     async geolocationFields => {
-      const { device, geolocation } = await setUp();
+      const { device, geolocation } = await setUpDevice();
       Object.assign(geolocation, geolocationFields);
 
       expect(await captureRequest(device)).not.toHaveProperty('startPosition');
@@ -53,7 +53,7 @@ describe('the start', () => {
   );
 
   test('is not the user’s own stop in progress when the position is unknown', async () => {
-    const { device, geolocation } = await setUp();
+    const { device, geolocation } = await setUpDevice();
     geolocation.permission = 'denied';
     await device.run(startAssignment('stop-1'));
 
@@ -64,14 +64,16 @@ describe('the start', () => {
     const assignments = [1, 2].map(number =>
       buildAssignment(number, { date: TOMORROW }),
     );
-    const { device } = await setUp({ records: buildRecords({ assignments }) });
+    const { device } = await setUpDevice({
+      records: buildRecords({ assignments }),
+    });
     await device.run(openDate(TOMORROW));
 
     expect(await captureRequest(device)).not.toHaveProperty('startPosition');
   });
 
   test('is the stop in progress of the collector for a supervisor', async () => {
-    const { server, device } = await setUp({ userId: 'sam' });
+    const { server, device } = await setUpDevice({ userId: 'sam' });
     const collectorDevice = await signInDevice(server);
     await collectorDevice.run(startAssignment('stop-2'));
     await device.run(syncNow());
@@ -85,7 +87,7 @@ describe('the start', () => {
   });
 
   test('is never the position of a supervisor who optimizes for someone else', async () => {
-    const { device } = await setUp({ userId: 'sam' });
+    const { device } = await setUpDevice({ userId: 'sam' });
 
     expect(await captureRequest(device)).not.toHaveProperty('startPosition');
   });
@@ -93,7 +95,7 @@ describe('the start', () => {
 
 describe('queued writes', () => {
   async function setUpWithQueuedSkip() {
-    const context = await setUp();
+    const context = await setUpDevice();
     await context.device.goOffline();
     await context.device.run(skipAssignment('stop-1', 'Closed'));
     context.connection.isOffline = false;
@@ -130,7 +132,9 @@ describe('queued writes', () => {
 
 describe('the response', () => {
   test.each([2, 25])('becomes the preview for %i stops', async stopCount => {
-    const { device } = await setUp({ records: buildRecords({ stopCount }) });
+    const { device } = await setUpDevice({
+      records: buildRecords({ stopCount }),
+    });
 
     await device.run(optimizeRoute());
 
@@ -138,7 +142,7 @@ describe('the response', () => {
   });
 
   test('is a failure when the server answers with an error', async () => {
-    const { server, device } = await setUp();
+    const { server, device } = await setUpDevice();
     server.deleteAssignment('stop-2');
 
     expect(await device.run(optimizeRoute())).toEqual(FAILURE);
@@ -152,7 +156,7 @@ describe('the response', () => {
     ],
     ['a sign-out', signOut],
   ])('is dropped after %s', async (_, createAction) => {
-    const { device, connection } = await setUp();
+    const { device, connection } = await setUpDevice();
     connection.intercept(/optimize/, async sendRequest => {
       const response = await sendRequest();
       await device.run(createAction());
@@ -164,7 +168,7 @@ describe('the response', () => {
   });
 
   test('cannot be applied after the pending stops change', async () => {
-    const { device } = await setUp();
+    const { device } = await setUpDevice();
     await device.run(optimizeRoute());
     await device.run(skipAssignment('stop-1', 'Closed'));
 
@@ -184,7 +188,7 @@ describe('a route as the scope', () => {
       routes: [buildRoute(), buildRoute({ id: 'route-2' })],
       assignments: [buildAssignment(1), buildAssignment(2, fields)],
     });
-    const { device } = await setUp({ userId: 'sam', records });
+    const { device } = await setUpDevice({ userId: 'sam', records });
 
     await device.run(scopeSelected({ type: 'route', id: 'route-1' }));
 

@@ -26,8 +26,8 @@ import {
 import { requestNotificationPermission } from './notificationController';
 import { syncNow } from './syncController';
 
-// `access_denied` is the identity provider's refusal of the account.
-const ACCOUNT_REFUSAL_CODES = ['account_not_authorized', 'access_denied'];
+// `access_denied` means that the identity provider rejected the account.
+const UNAUTHORIZED_ACCOUNT_CODES = ['account_not_authorized', 'access_denied'];
 
 function openSession(storedSession, keys) {
   return async (dispatch, getState, dependencies) => {
@@ -80,7 +80,7 @@ function restoreSession() {
  * Opens the stored session without awaiting the network. A storage error, such
  * as a locked keychain, deletes nothing: the launch fails and can be repeated.
  */
-export function launch() {
+export function launchApp() {
   return async dispatch => {
     dispatch(launchStarted());
     try {
@@ -92,7 +92,7 @@ export function launch() {
 }
 
 /** Returns `{ session }` or `{ errorCode }`. */
-async function authenticate({ services, apiClient }) {
+async function requestSession({ services, apiClient }) {
   try {
     // The browser would show its own error page, so check the connection first.
     await apiClient.request('GET', '/healthz');
@@ -106,7 +106,7 @@ async function authenticate({ services, apiClient }) {
       : { errorCode: 'account_not_authorized' };
   } catch (error) {
     return {
-      errorCode: ACCOUNT_REFUSAL_CODES.includes(error.code)
+      errorCode: UNAUTHORIZED_ACCOUNT_CODES.includes(error.code)
         ? 'account_not_authorized'
         : getFailureCode(error),
     };
@@ -141,7 +141,7 @@ export function signIn() {
       return;
     }
     dispatch(signInStarted());
-    const { session, errorCode } = await authenticate(dependencies);
+    const { session, errorCode } = await requestSession(dependencies);
     if (errorCode) {
       dispatch(signInFinished(errorCode));
       return;

@@ -8,7 +8,7 @@ import {
 } from '../store/selectors';
 import { connectionChanged } from '../store/syncSlice';
 import { refreshNotificationPermission } from './notificationController';
-import { launch } from './sessionController';
+import { launchApp } from './sessionController';
 import { syncNow } from './syncController';
 
 const SYNC_INTERVAL_MS = 60 * 1000;
@@ -34,7 +34,7 @@ export function watchDevice(
   { dispatch, getState },
   { clock, network, appState },
 ) {
-  let wasInBackground = false;
+  let hasBeenInBackground = false;
 
   function getDelayToNextMinuteMs() {
     return (
@@ -67,16 +67,16 @@ export function watchDevice(
     dispatch(deviceTimeRead(clock.now()));
     dispatch(appStateChanged(nextAppState));
     if (nextAppState !== 'active') {
-      wasInBackground ||= nextAppState === 'background';
+      hasBeenInBackground ||= nextAppState === 'background';
       return;
     }
     dispatch(refreshNotificationPermission());
     if (selectSession(getState()).status === 'launch_failed') {
-      dispatch(launch());
-    } else if (wasInBackground) {
+      dispatch(launchApp());
+    } else if (hasBeenInBackground) {
       dispatch(syncNow());
     }
-    wasInBackground = false;
+    hasBeenInBackground = false;
   }
 
   dispatch(deviceTimeRead(clock.now()));

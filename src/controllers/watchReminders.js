@@ -35,7 +35,7 @@ function selectLunchSchedule(state) {
   );
 }
 
-function selectNeedsUploadReminder(state) {
+function selectIsUploadReminderNeeded(state) {
   return (
     state.device.appState === 'background' &&
     selectQueuedWrites(state).length > 0
@@ -62,7 +62,7 @@ function watchSelector(store, selectValue, onChange) {
 export function watchReminders(store, { notifications, clock }) {
   const mutex = new Mutex();
 
-  /** Resolves with `false` if the operating system refused. */
+  /** Resolves with `false` if the operating system call fails. */
   function setReminder(reminder, timestamp) {
     return mutex
       .runExclusive(() =>
@@ -79,10 +79,10 @@ export function watchReminders(store, { notifications, clock }) {
   async function updateLunchReminder(schedule, previousSchedule) {
     const isDue = candidate =>
       Boolean(candidate) && candidate.deviceTimeMs <= clock.now();
-    const wasAlreadyShown =
+    const isAlreadyShown =
       isDue(schedule) &&
       (previousSchedule === undefined || isDue(previousSchedule));
-    if (!wasAlreadyShown) {
+    if (!isAlreadyShown) {
       const isSet = await setReminder(
         LUNCH_REMINDER,
         schedule?.deviceTimeMs ?? null,
@@ -100,7 +100,7 @@ export function watchReminders(store, { notifications, clock }) {
 
   const unsubscribers = [
     watchSelector(store, selectLunchSchedule, updateLunchReminder),
-    watchSelector(store, selectNeedsUploadReminder, updateUploadReminder),
+    watchSelector(store, selectIsUploadReminderNeeded, updateUploadReminder),
   ];
   return () => unsubscribers.forEach(unsubscribe => unsubscribe());
 }

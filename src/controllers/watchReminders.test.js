@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '@dropline/domain';
 import {
   advanceTime,
   createTestServer,
@@ -7,8 +8,6 @@ import { selectBreaks } from '../store/selectors';
 import { skipAssignment } from './assignmentController';
 import { editBreak, endLunch, startLunch } from './breakController';
 import { syncNow } from './syncController';
-
-const MINUTE_MS = 60 * 1000;
 
 let device;
 let scheduled;
@@ -25,7 +24,7 @@ const getLunchReminderTime = () =>
 
 async function takeLunch(minuteCount) {
   await device.run(startLunch());
-  await advanceTime(minuteCount * MINUTE_MS);
+  await advanceTime(minuteCount * MS_PER_MINUTE);
   await device.run(endLunch());
 }
 
@@ -68,7 +67,7 @@ describe('lunch reminder', () => {
 
   test('does not show again at a launch after it was due', async () => {
     await device.run(startLunch());
-    await advanceTime(31 * MINUTE_MS);
+    await advanceTime(31 * MS_PER_MINUTE);
     scheduled.clear();
     await device.restart();
 
@@ -77,7 +76,7 @@ describe('lunch reminder', () => {
 
   test('follows a change of the device clock', async () => {
     await device.run(startLunch());
-    device.services.clock.skewMs = -60 * MINUTE_MS;
+    device.services.clock.skewMs = -60 * MS_PER_MINUTE;
     await device.run(syncNow());
 
     expect(getLunchReminderTime()).toBe('15:30');

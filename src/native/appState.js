@@ -2,7 +2,7 @@ import { AppState, Platform } from 'react-native';
 import { skipRepeats } from './skipRepeats';
 
 /**
- * Android has no 'inactive' state, so losing window focus stands for it. Focus
+ * Android has no 'inactive' state, so losing window focus represents it. Focus
  * events also follow a move to the background, and must not override that.
  */
 function subscribeToWindowFocus(notify) {

@@ -1,6 +1,6 @@
 import { keyValueStorage } from './keyValueStorage';
 
-// The stub refuses more keys in one call than SQLite does on Android 11.
+// The stub rejects more keys in one call than SQLite does on Android 11.
 jest.mock('@react-native-async-storage/async-storage', () => {
   const {
     createFakeKeyValueStorage,

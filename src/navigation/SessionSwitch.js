@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { RecoveryScreen } from '../components/RecoveryScreen';
-import { launch } from '../controllers/sessionController';
+import { launchApp } from '../controllers/sessionController';
 import { useRejectedWriteToast } from '../hooks/useRejectedWriteToast';
 import { LaunchScreen } from '../screens/SignIn/LaunchScreen';
 import { SessionEndedScreen } from '../screens/SignIn/SessionEndedScreen';
@@ -23,7 +23,7 @@ export function SessionSwitch() {
         <RecoveryScreen
           title="Couldn’t open your saved data"
           message="Nothing was deleted. Unlock the phone and try again."
-          onRetry={() => dispatch(launch())}
+          onRetry={() => dispatch(launchApp())}
         />
       );
     case 'signed_out':

@@ -5,7 +5,7 @@ const initialState = {
   status: 'launching',
   user: null,
   organization: null,
-  /** @type {'expired' | 'deactivated' | null} Set when the server refused the refresh token. */
+  /** @type {'expired' | 'deactivated' | null} Set when the server rejected the refresh token. */
   endReason: null,
   isSigningIn: false,
   /** @type {'cancelled' | 'account_not_authorized' | 'offline' | 'server_error' | 'storage_failed' | 'session_ended' | null} */

@@ -30,7 +30,7 @@ function createNotice(type, assignment, records, details) {
   };
 }
 
-/** A line that the user ticked is delivered, even if the server refused the tick. */
+/** A line marked done is delivered, even if the server rejected that write. */
 function getReturnCents(assignment, writes) {
   const lastUpdate = writes
     .filter(

@@ -4,7 +4,11 @@ import {
   buildCassetteLine,
   buildLocation,
 } from '../../test/factories';
-import { createTestServer, signInDevice } from '../../test/testDevice';
+import {
+  createTestServer,
+  signInDevice,
+  runOnOtherDevice,
+} from '../../test/testDevice';
 import {
   reassignAssignments,
   reorderDay,
@@ -32,9 +36,8 @@ async function syncAndGetNotices() {
   return device.select(selectChangeNotices);
 }
 
-async function runAsSupervisor(thunk) {
-  const supervisorDevice = await signInDevice(server, 'sam');
-  await supervisorDevice.run(thunk);
+function runAsSupervisor(thunk) {
+  return runOnOtherDevice(server, [thunk], 'sam');
 }
 
 test('has no notice after the first download', async () => {

@@ -114,7 +114,7 @@ export function createRepository({
   /**
    * Checks a write against the rules and queues it. `createDraft(state)` runs
    * after every earlier write is stored. It returns `{ type, payload, subject,
-   * updatedAt }`, `{ errorCode }` to refuse, or `null` when nothing changes.
+   * updatedAt }`, `{ errorCode }` to reject it, or `null` when nothing changes.
    */
   async function addWrite(createDraft) {
     const draft = createDraft(getState());

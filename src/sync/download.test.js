@@ -1,3 +1,4 @@
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@dropline/domain';
 import {
   TODAY,
   TOMORROW,
@@ -12,6 +13,7 @@ import {
   advanceTime,
   createTestServer,
   signInDevice,
+  runOnOtherDevice,
 } from '../../test/testDevice';
 import { logAlarmCodeReveal } from '../controllers/alarmCodeController';
 import {
@@ -28,9 +30,6 @@ import {
   selectToday,
   selectVisibleAssignments,
 } from '../store/selectors';
-
-const MINUTE_MS = 60 * 1000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 let server;
 let device;
@@ -51,7 +50,7 @@ describe('when the app syncs', () => {
   const triggers = {
     'on reconnect': () => device.goOnline(),
     'on foreground': () => resumeAfter(0),
-    'after 60 s': () => advanceTime(MINUTE_MS),
+    'after 60 s': () => advanceTime(MS_PER_MINUTE),
     'after a write': () => device.run(startAssignment('stop-1')),
   };
 
@@ -73,7 +72,7 @@ describe('when the app syncs', () => {
   test('does not poll in the background', async () => {
     await device.setAppState('background');
     server.deleteAssignment('stop-3');
-    await advanceTime(5 * MINUTE_MS);
+    await advanceTime(5 * MS_PER_MINUTE);
 
     expect(device.select(selectVisibleAssignments)).toHaveLength(3);
   });
@@ -107,7 +106,7 @@ describe('cached dates', () => {
   });
 
   test('deletes the locations of dates more than 7 days ago', async () => {
-    await resumeAfter(8 * 24 * HOUR_MS);
+    await resumeAfter(8 * 24 * MS_PER_HOUR);
 
     expect(
       [...device.services.encryptedCache.entries.values()].join(),
@@ -134,10 +133,10 @@ describe('cached dates', () => {
       assignments: [buildAssignment(2, { id: 'next-stop', date: TOMORROW })],
     });
     await device.run(startAssignment('stop-1'));
-    await resumeAfter(24 * HOUR_MS);
-    await (
-      await signInDevice(server)
-    ).run(completeAssignment('stop-1', 'Finished late'));
+    await resumeAfter(24 * MS_PER_HOUR);
+    await runOnOtherDevice(server, [
+      completeAssignment('stop-1', 'Finished late'),
+    ]);
     await device.run(syncNow());
 
     expect(await device.run(startAssignment('next-stop'))).toEqual({});
@@ -194,10 +193,10 @@ describe('time', () => {
   });
 
   test("moves to the next day at midnight in the user's time zone", async () => {
-    await resumeAfter(14 * HOUR_MS - MINUTE_MS);
+    await resumeAfter(14 * MS_PER_HOUR - MS_PER_MINUTE);
     expect(device.select(selectToday)).toBe(TODAY);
 
-    await advanceTime(MINUTE_MS);
+    await advanceTime(MS_PER_MINUTE);
     expect(device.select(selectToday)).toBe(TOMORROW);
   });
 
@@ -213,7 +212,7 @@ describe('time', () => {
   });
 
   test("corrects a slow device clock with the server's Date header, also after a restart", async () => {
-    device.services.clock.skewMs = -2 * HOUR_MS;
+    device.services.clock.skewMs = -2 * MS_PER_HOUR;
     await device.run(syncNow());
     await device.goOffline();
     await device.restart();
@@ -227,7 +226,7 @@ describe('time', () => {
   test('never stamps a write earlier than the previous write to its record', async () => {
     await device.goOffline();
     await device.run(startAssignment('stop-1'));
-    device.services.clock.skewMs = -HOUR_MS;
+    device.services.clock.skewMs = -MS_PER_HOUR;
     await device.run(skipAssignment('stop-1', 'Closed'));
 
     expect(device.select(selectAssignment, 'stop-1').updatedAt).toBe(
@@ -238,7 +237,7 @@ describe('time', () => {
   test('accepts a write made on its day and uploaded two days later', async () => {
     await device.goOffline();
     await device.run(skipAssignment('stop-1', 'Closed'));
-    await resumeAfter(48 * HOUR_MS);
+    await resumeAfter(48 * MS_PER_HOUR);
     await device.goOnline();
 
     expect(server.database.assignments.get('stop-1').status).toBe('skipped');
@@ -248,7 +247,7 @@ describe('time', () => {
     await device.goOffline();
     await device.run(startAssignment('stop-1'));
     await device.run(completeAssignment('stop-1', 'Counted twice'));
-    await advanceTime(MINUTE_MS);
+    await advanceTime(MS_PER_MINUTE);
     server.putRecords({
       assignments: [
         buildAssignment(1, { cashLoadLines: [buildCassetteLine('new-line')] }),
@@ -267,7 +266,7 @@ describe('time', () => {
     '%i hours after the last sync, a reveal gives errorCode %s',
     async (hourCount, expectedErrorCode) => {
       await device.goOffline();
-      await resumeAfter(hourCount * HOUR_MS);
+      await resumeAfter(hourCount * MS_PER_HOUR);
 
       expect(
         (await device.run(logAlarmCodeReveal('location-1'))).errorCode,

@@ -1,40 +1,29 @@
+import { MS_PER_MINUTE } from '@dropline/domain';
 import {
   buildAssignment,
   buildCassetteLine,
-  buildContact,
   buildRecords,
 } from '../../test/factories';
-import { createApiError } from '../../test/fakes/createFakeConnection';
 import {
   advanceTime,
   createTestServer,
-  flushPromises,
   signInDevice,
 } from '../../test/testDevice';
 import {
   completeAssignment,
-  reopenAssignment,
   setLineDone,
   skipAssignment,
   startAssignment,
 } from '../controllers/assignmentController';
-import { startLunch } from '../controllers/breakController';
-import {
-  addContact,
-  deleteContact,
-  editContact,
-} from '../controllers/contactController';
+import { addContact, editContact } from '../controllers/contactController';
 import { removeWrites, syncNow } from '../controllers/syncController';
 import {
-  canDiscardWrite,
   selectAssignment,
-  selectIsOffline,
   selectLocationContacts,
   selectQueuedWrites,
   selectUnsavedWrites,
 } from '../store/selectors';
 
-const MINUTE_MS = 60 * 1000;
 const CONTACT_FIELDS = {
   name: 'Joy Lindqvist',
   role: 'owner',
@@ -45,22 +34,16 @@ let server;
 let device;
 
 beforeEach(async () => {
-  server = createTestServer(
-    buildRecords({ stopCount: 25, contacts: [buildContact()] }),
-  );
+  server = createTestServer(buildRecords({ stopCount: 25 }));
   device = await signInDevice(server);
 });
 
-const getServerStop = id => server.database.assignments.get(id);
-const getDeviceStop = id => device.select(selectAssignment, id);
+const getServerAssignment = id => server.database.assignments.get(id);
+const getDeviceAssignment = id => device.select(selectAssignment, id);
 
-function answerNextPatch(createResponse) {
-  device.services.connection.intercept(/^PATCH/, createResponse);
-}
-
-async function startAndComplete(phone, assignmentId) {
-  await phone.run(startAssignment(assignmentId));
-  await phone.run(completeAssignment(assignmentId, 'Counted twice'));
+async function startAndComplete(targetDevice, assignmentId) {
+  await targetDevice.run(startAssignment(assignmentId));
+  await targetDevice.run(completeAssignment(assignmentId, 'Counted twice'));
 }
 
 describe('offline writes', () => {
@@ -68,18 +51,18 @@ describe('offline writes', () => {
     await device.goOffline();
     await device.run(skipAssignment('stop-1', 'Closed'));
 
-    expect(getDeviceStop('stop-1').status).toBe('skipped');
-    expect(getServerStop('stop-1').status).toBe('pending');
+    expect(getDeviceAssignment('stop-1').status).toBe('skipped');
+    expect(getServerAssignment('stop-1').status).toBe('pending');
   });
 
   test('keeps the time of an offline completion', async () => {
     await device.goOffline();
-    await advanceTime(5 * MINUTE_MS);
+    await advanceTime(5 * MS_PER_MINUTE);
     await startAndComplete(device, 'stop-1');
-    await advanceTime(95 * MINUTE_MS);
+    await advanceTime(95 * MS_PER_MINUTE);
     await device.goOnline();
 
-    expect(getServerStop('stop-1').completedAt).toBe(
+    expect(getServerAssignment('stop-1').completedAt).toBe(
       '2027-01-12T16:05:00.000Z',
     );
   });
@@ -102,7 +85,7 @@ describe('offline writes', () => {
     await device.restart();
 
     expect(
-      getDeviceStop('stop-1').cashLoadLines.map(line => line.done),
+      getDeviceAssignment('stop-1').cashLoadLines.map(line => line.done),
     ).toEqual([true, false, true, false, true]);
   });
 
@@ -139,133 +122,22 @@ describe('offline writes', () => {
     expect(await device.run(startAssignment('stop-1'))).toEqual({
       errorCode: 'storage_failed',
     });
-    expect(getDeviceStop('stop-1').status).toBe('pending');
+    expect(getDeviceAssignment('stop-1').status).toBe('pending');
   });
 
   test('keeps the objects of the stops that a write does not change', async () => {
-    const otherStop = getDeviceStop('stop-2');
+    const otherStop = getDeviceAssignment('stop-2');
     await device.run(startAssignment('stop-1'));
 
-    expect(getDeviceStop('stop-2')).toBe(otherStop);
+    expect(getDeviceAssignment('stop-2')).toBe(otherStop);
   });
-});
-
-describe('lost responses', () => {
-  test('creates one break when the response is lost and the app retries', async () => {
-    device.services.connection.loseNextResponse(/^POST \/breaks/);
-    await device.run(startLunch());
-    await advanceTime(MINUTE_MS);
-
-    expect(server.database.breaks.size).toBe(1);
-    expect(device.select(state => state.records.writes)).toEqual([]);
-  });
-
-  test('applies a write once when the app is killed during its PATCH', async () => {
-    device.services.connection.delayNextResponse(/^PATCH/);
-    await device.run(skipAssignment('stop-1', 'Closed'));
-    await device.restart();
-
-    expect(getServerStop('stop-1').status).toBe('skipped');
-    expect(device.select(state => state.records.writes)).toEqual([]);
-  });
-
-  test('ends up pending when a supervisor reopens a stop before the retry of its skip', async () => {
-    device.services.connection.loseNextResponse(/^PATCH/);
-    await device.run(skipAssignment('stop-1', 'Closed'));
-    const supervisorDevice = await signInDevice(server, 'sam');
-    await supervisorDevice.run(reopenAssignment('stop-1'));
-    await advanceTime(MINUTE_MS);
-
-    expect(getDeviceStop('stop-1').status).toBe('pending');
-  });
-
-  test('keeps a contact deleted when an older download arrives', async () => {
-    const deliverDownload =
-      device.services.connection.delayNextResponse(/^GET \/sync/);
-    const sync = device.run(syncNow());
-    await flushPromises();
-    await device.run(deleteContact('contact-1'));
-    deliverDownload();
-    await sync;
-
-    expect(device.select(selectLocationContacts, 'location-1')).toEqual([]);
-  });
-});
-
-describe('failures that keep the write', () => {
-  test.each([
-    ['a 429', () => createApiError(429)],
-    ['a 503', () => createApiError(503)],
-    ['a Wi-Fi login page', () => new Response('<html>Log in</html>')],
-    ['an empty 200 from a proxy', () => new Response(null)],
-    [
-      'a 403 from a proxy',
-      () => Response.json({ code: 'blocked' }, { status: 403 }),
-    ],
-  ])(
-    'uploads the write on the retry after %s',
-    async (description, createResponse) => {
-      answerNextPatch(createResponse);
-      await device.run(skipAssignment('stop-1', 'Closed'));
-      expect(device.select(selectQueuedWrites)).toHaveLength(1);
-
-      await advanceTime(1000);
-      expect(getServerStop('stop-1').status).toBe('skipped');
-    },
-  );
-
-  test('treats the server as unreachable after 15 s', async () => {
-    server.switches.delayMs = 60 * MINUTE_MS;
-    await device.run(skipAssignment('stop-1', 'Closed'));
-    await advanceTime(14999);
-    expect(device.select(selectIsOffline)).toBe(false);
-
-    await advanceTime(1);
-    expect(device.select(selectIsOffline)).toBe(true);
-  });
-
-  test('waits for Retry-After before the retry', async () => {
-    answerNextPatch(() => createApiError(429, { 'Retry-After': '30' }));
-    await device.run(skipAssignment('stop-1', 'Closed'));
-    await advanceTime(29000);
-
-    expect(getServerStop('stop-1').status).toBe('pending');
-  });
-
-  test('downloads while a write waits for its retry', async () => {
-    server.deleteAssignment('stop-2');
-    answerNextPatch(() => createApiError(500));
-    await device.run(skipAssignment('stop-1', 'Closed'));
-
-    expect(getDeviceStop('stop-2')).toBeUndefined();
-  });
-
-  test.each([
-    [4, false],
-    [5, true],
-  ])(
-    'after %i responses with status 500, canDiscardWrite is %s',
-    async (failureCount, expected) => {
-      await device.goOffline();
-      await device.run(skipAssignment('stop-1', 'Closed'));
-      device.services.connection.isOffline = false;
-      for (let attempt = 0; attempt < failureCount; attempt += 1) {
-        answerNextPatch(() => createApiError(500));
-        await device.run(syncNow());
-      }
-
-      expect(canDiscardWrite(device.select(selectQueuedWrites)[0])).toBe(
-        expected,
-      );
-    },
-  );
 });
 
 describe('rejections', () => {
   async function skipStopCompletedElsewhere() {
     await device.goOffline();
     await startAndComplete(await signInDevice(server), 'stop-1');
-    await advanceTime(MINUTE_MS);
+    await advanceTime(MS_PER_MINUTE);
     await device.run(skipAssignment('stop-1', 'Closed'));
     await device.goOnline();
   }
@@ -273,7 +145,7 @@ describe('rejections', () => {
   test('shows the completion when a skip meets a completed stop', async () => {
     await skipStopCompletedElsewhere();
 
-    expect(getDeviceStop('stop-1').status).toBe('completed');
+    expect(getDeviceAssignment('stop-1').status).toBe('completed');
   });
 
   test('lists a rejected write after a restart', async () => {

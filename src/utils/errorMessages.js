@@ -45,7 +45,7 @@ export function getErrorMessage(errorCode) {
   return ERROR_MESSAGES[errorCode] ?? FALLBACK_MESSAGE;
 }
 
-/** Explains why the server refused a write. Trying again would not help. */
+/** Explains why the server rejected a write. Trying again would not help. */
 export function getRejectionMessage(errorCode) {
   return ERROR_MESSAGES[errorCode] ?? 'The server didn’t accept this change.';
 }

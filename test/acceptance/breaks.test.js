@@ -1,13 +1,13 @@
 import { MS_PER_MINUTE } from '@dropline/domain';
 import { screen } from '@testing-library/react-native';
 import { openBreakTab } from '../breakHelpers';
-import { passTime, press } from '../renderApp';
+import { advanceAppTime, press } from '../renderApp';
 
-test('check 11: a 2-minute lunch is listed and leaves 28 of 30 minutes', async () => {
+test('acceptance check 11: a 2-minute lunch is listed and leaves 28 of 30 minutes', async () => {
   await openBreakTab();
 
   await press('Start lunch');
-  await passTime(2 * MS_PER_MINUTE);
+  await advanceAppTime(2 * MS_PER_MINUTE);
   await press('End lunch');
 
   expect(screen.getByText('10:00 – 10:02')).toBeOnTheScreen();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { press } from '../renderApp';
-import { getRows, getStoredOrder, renderMap } from '../routeMap';
+import { getRows, getStoredOrder, renderMap } from '../routeMapHelpers';
 
-test('check 9: Optimize and Apply renumber 4 stops and show the distance and time', async () => {
+test('acceptance check 9: Optimize and Apply renumber 4 stops and show the distance and time', async () => {
   const { server } = await renderMap();
 
   await press('Optimize');
@@ -25,7 +25,7 @@ test('check 9: Optimize and Apply renumber 4 stops and show the distance and tim
   expect(screen.getByText('2.8 mi · 7 min driving')).toBeOnTheScreen();
 });
 
-test('check 10: Optimize offline shows an error and leaves the order unchanged', async () => {
+test('acceptance check 10: Optimize offline shows an error and leaves the order unchanged', async () => {
   const app = await renderMap();
   await app.goOffline();
 

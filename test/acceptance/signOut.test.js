@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { press, renderApp } from '../renderApp';
 import { signOutFromSettings } from '../settingsHelpers';
 
-test('check 12: a restart after sign-out shows Sign-in and has no cached stops', async () => {
+test('acceptance check 12: a restart after sign-out shows Sign-in and has no cached stops', async () => {
   const app = await renderApp();
   const { encryptedCache } = app.services;
   expect(encryptedCache.getKeys()).not.toEqual([]);

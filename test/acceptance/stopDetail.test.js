@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildCassetteLine, buildCoinLine } from '../factories';
-import { enterText, passTime, press } from '../renderApp';
+import { enterText, advanceAppTime, press } from '../renderApp';
 import {
   buildStopRecords,
   finishTransition,
@@ -9,9 +9,9 @@ import {
   renderStartedStop,
   renderStopDetail,
   skipStop,
-} from '../stopDetailActions';
+} from '../stopDetailHelpers';
 
-test('check 4: a $20.00 cassette × 100 and $50.00 of coin total $2,050.00', async () => {
+test('acceptance check 4: a $20.00 cassette × 100 and $50.00 of coin total $2,050.00', async () => {
   const cashLoadLines = [
     buildCassetteLine('cassette', { denomination: 2000, quantity: 100 }),
     buildCoinLine('coin', { valueCents: 5000 }),
@@ -25,7 +25,7 @@ test('check 4: a $20.00 cassette × 100 and $50.00 of coin total $2,050.00', asy
   expect(screen.getByText('$2,050.00')).toBeOnTheScreen();
 });
 
-test('check 5: a line that is not done blocks completion until there is a note', async () => {
+test('acceptance check 5: a line that is not done blocks completion until there is a note', async () => {
   const { getServerAssignment } = await renderStartedStop();
   await press(/^Cassette A/, 'checkbox');
 
@@ -45,15 +45,15 @@ test('check 5: a line that is not done blocks completion until there is a note',
   });
 });
 
-test('check 6: Reveal shows the alarm code for 30 s and adds one access log', async () => {
+test('acceptance check 6: Reveal shows the alarm code for 30 s and adds one access log', async () => {
   const { server } = await renderLocationTab();
 
   await press('Reveal alarm code');
-  await passTime(29_000);
+  await advanceAppTime(29_000);
 
   expect(screen.getByText('4827')).toBeOnTheScreen();
 
-  await passTime(1000);
+  await advanceAppTime(1000);
 
   expect(screen.queryByText('4827')).toBeNull();
   expect([...server.database.accessLogs.values()]).toEqual([
@@ -61,7 +61,7 @@ test('check 6: Reveal shows the alarm code for 30 s and adds one access log', as
   ]);
 });
 
-test('check 7: a contact needs a phone or email, appears under its role and can be deleted', async () => {
+test('acceptance check 7: a contact needs a phone or email, appears under its role and can be deleted', async () => {
   const { getServerContacts } = await renderContacts();
   await press('Add contact');
   await enterText('Name', 'Joy Lindqvist');
@@ -89,7 +89,7 @@ test('check 7: a contact needs a phone or email, appears under its role and can 
   expect(getServerContacts()).toEqual([]);
 });
 
-test('check 8: a stop skipped offline reaches the server after reconnecting', async () => {
+test('acceptance check 8: a stop skipped offline reaches the server after reconnecting', async () => {
   const app = await renderStopDetail();
   await app.goOffline();
 

@@ -1,15 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { buildUser, TOMORROW, YESTERDAY } from '../../../test/factories';
 import { enterText, press, renderApp } from '../../../test/renderApp';
-import { runOnOtherDevice } from '../../../test/routeMap';
-import { pickStopsDate } from '../../../test/stopList';
+import { pickStopsDate } from '../../../test/stopListHelpers';
 import {
   buildTeamRecords,
   getSwitcherLabels,
   openSwitcher,
   switchScope,
-} from '../../../test/supervisor';
-import { createTestServer, signInDevice } from '../../../test/testDevice';
+} from '../../../test/supervisorHelpers';
+import {
+  createTestServer,
+  signInDevice,
+  runOnOtherDevice,
+} from '../../../test/testDevice';
 import {
   completeAssignment,
   reassignAssignments,

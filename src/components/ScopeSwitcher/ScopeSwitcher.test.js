@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildUser } from '../../../test/factories';
 import { press, renderApp } from '../../../test/renderApp';
-import { getRows, runOnOtherDevice } from '../../../test/routeMap';
-import { queryButton } from '../../../test/stopDetailActions';
-import { getStopNames } from '../../../test/stopList';
-import { buildTeamRecords, switchScope } from '../../../test/supervisor';
-import { createTestServer } from '../../../test/testDevice';
+import { getRows } from '../../../test/routeMapHelpers';
+import { queryButton } from '../../../test/stopDetailHelpers';
+import { getStopNames } from '../../../test/stopListHelpers';
+import { buildTeamRecords, switchScope } from '../../../test/supervisorHelpers';
+import { createTestServer, runOnOtherDevice } from '../../../test/testDevice';
 import {
   skipAssignment,
   startAssignment,

@@ -38,7 +38,7 @@ export function PinMarker({ pin, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  // Stands in for a shadow, which Android omits from a marker's bitmap.
+  // Replaces a shadow, which Android omits from a marker's bitmap.
   outline: {
     padding: 1,
     borderRadius: 21,

@@ -1,26 +1,26 @@
 /** Builds a Google Maps JSON style: muted, and without competing place icons. */
 function buildMapStyle({ land, park, water, road, highway, label }) {
-  const paint = (featureType, elementType, color) => ({
+  const buildColorRule = (featureType, elementType, color) => ({
     featureType,
     elementType,
     stylers: [{ color }],
   });
-  const hide = (featureType, elementType) => ({
+  const buildHiddenRule = (featureType, elementType) => ({
     featureType,
     elementType,
     stylers: [{ visibility: 'off' }],
   });
 
   return [
-    paint('all', 'geometry', land),
-    paint('all', 'labels.text.fill', label),
-    paint('all', 'labels.text.stroke', land),
-    paint('poi.park', 'geometry', park),
-    paint('water', 'geometry', water),
-    paint('road', 'geometry.fill', road),
-    paint('road.highway', 'geometry.fill', highway),
-    hide('poi', 'labels'),
-    hide('transit', 'all'),
+    buildColorRule('all', 'geometry', land),
+    buildColorRule('all', 'labels.text.fill', label),
+    buildColorRule('all', 'labels.text.stroke', land),
+    buildColorRule('poi.park', 'geometry', park),
+    buildColorRule('water', 'geometry', water),
+    buildColorRule('road', 'geometry.fill', road),
+    buildColorRule('road.highway', 'geometry.fill', highway),
+    buildHiddenRule('poi', 'labels'),
+    buildHiddenRule('transit', 'all'),
   ];
 }
 

@@ -6,7 +6,7 @@ import {
   toTestTimestamp,
 } from '../../../test/breakHelpers';
 import { TOMORROW, YESTERDAY } from '../../../test/factories';
-import { passTime, press } from '../../../test/renderApp';
+import { advanceAppTime, press } from '../../../test/renderApp';
 import { lightColors } from '../../theme/colors';
 
 const getTimer = () => screen.getByRole('timer');
@@ -45,7 +45,7 @@ describe('state and allowance', () => {
   test('counts a minute of an open break from its start', async () => {
     await openBreakTab({ breaks: [buildBreak('09:59:30', null)] });
 
-    await passTime(30_000);
+    await advanceAppTime(30_000);
 
     expect(screen.getByText('29 min left today')).toBeOnTheScreen();
     expect(screen.getByText('1 min')).toBeOnTheScreen();
@@ -103,7 +103,7 @@ describe('timer', () => {
   test('counts the seconds of the open break', async () => {
     await openBreakTab({ breaks: [buildBreak('09:52', null)] });
 
-    await passTime(5000);
+    await advanceAppTime(5000);
 
     expect(getTimer()).toHaveTextContent('08:05');
   });
@@ -117,12 +117,12 @@ describe('timer', () => {
   test('renders nothing outside the ring when a second passes', async () => {
     await openBreakTab({ breaks: [buildBreak('09:52', null)] });
     // The tab bar renders once more when the tab transition ends.
-    await passTime(1000);
+    await advanceAppTime(1000);
     // Each render gives a text a new props object.
     const getTextProps = () => screen.getAllByText(/./).map(text => text.props);
     const previousProps = getTextProps();
 
-    await passTime(1000);
+    await advanceAppTime(1000);
 
     const renderedTexts = getTextProps()
       .filter(props => !previousProps.includes(props))
@@ -144,7 +144,7 @@ describe('timer', () => {
   test('is right on returning from another tab', async () => {
     await openBreakTab({ breaks: [buildBreak('10:00', null)] });
     await press('Stops', 'tab');
-    await passTime(20_000);
+    await advanceAppTime(20_000);
 
     await press('Break', 'tab');
 
@@ -181,7 +181,7 @@ describe('timer', () => {
     await app.goOffline();
 
     app.services.clock.skewMs = -MS_PER_HOUR;
-    await passTime(1000);
+    await advanceAppTime(1000);
 
     expect(getTimer()).toHaveTextContent('00:00');
   });

@@ -10,7 +10,7 @@ import {
   TOMORROW,
 } from '../../../test/factories';
 import { FakeDateTimePicker } from '../../../test/fakes/FakeDateTimePicker';
-import { enterText, press, settle } from '../../../test/renderApp';
+import { enterText, press, runAndFlush } from '../../../test/renderApp';
 import { createTestServer } from '../../../test/testDevice';
 
 const NOTE_LABEL = 'Note (required)';
@@ -22,7 +22,7 @@ async function openEditSheet({
 } = {}) {
   const app = await openBreakTab({ breaks, ...options });
   const rows = screen.getAllByRole('button', { name: /^Edit break/ });
-  await settle(() => fireEvent.press(rows.at(-1)));
+  await runAndFlush(() => fireEvent.press(rows.at(-1)));
   return {
     ...app,
     getStoredBreak: () => app.server.database.breaks.get(breaks[0].id),

@@ -5,8 +5,8 @@ import {
   finishTransition,
   queryButton,
   renderContacts,
-  runOnOtherDevice,
-} from '../../../test/stopDetailActions';
+} from '../../../test/stopDetailHelpers';
+import { runOnOtherDevice } from '../../../test/testDevice';
 import { deleteContact } from '../../controllers/contactController';
 
 async function renderNewContact() {
@@ -144,7 +144,7 @@ describe('when someone else deletes the open contact', () => {
   async function renderDeletedContact() {
     const app = await renderExistingContact();
     await enterText('Notes', 'Has the keys');
-    await runOnOtherDevice(app.server, 'sam', deleteContact('contact-1'));
+    await runOnOtherDevice(app.server, [deleteContact('contact-1')], 'sam');
     await app.sync();
     return app;
   }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildContact } from '../../../test/factories';
-import { renderContacts } from '../../../test/stopDetailActions';
+import { renderContacts } from '../../../test/stopDetailHelpers';
 
 test('groups contacts by role and omits empty roles', async () => {
   await renderContacts([

@@ -8,7 +8,12 @@ import {
   YESTERDAY,
 } from '../../../test/factories';
 import { createApiError } from '../../../test/fakes/createFakeConnection';
-import { enterText, press, renderApp, settle } from '../../../test/renderApp';
+import {
+  enterText,
+  press,
+  renderApp,
+  runAndFlush,
+} from '../../../test/renderApp';
 import { createTestServer, signInDevice } from '../../../test/testDevice';
 import {
   setLineDone,
@@ -125,7 +130,7 @@ test('shows amounts and quantities after a tap on a masked amount', async () => 
   await openMaskedCashLoad();
   const [total] = screen.getAllByRole('button', { name: 'Show cash amounts' });
 
-  await settle(() => fireEvent.press(total));
+  await runAndFlush(() => fireEvent.press(total));
 
   expect(getRow('$20.00')).toHaveTextContent('$20.00300 bills$6,000.00');
 });

@@ -6,7 +6,7 @@ import {
   getPins,
   getRows,
   renderMap,
-} from '../../../test/routeMap';
+} from '../../../test/routeMapHelpers';
 import { MAX_PIN_COUNT } from './mapOverlays';
 
 /** Dana has the odd stops and Marcus the even ones. */

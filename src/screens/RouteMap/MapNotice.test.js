@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { passTime, press } from '../../../test/renderApp';
+import { advanceAppTime, press } from '../../../test/renderApp';
 import {
   fireMapEvent,
   getMapProps,
   getPins,
   getRows,
   renderMap,
-} from '../../../test/routeMap';
+} from '../../../test/routeMapHelpers';
 import { POSITION_INTERVAL_MS } from './usePositionUpdates';
 import { TILE_TIMEOUT_MS } from './useTileState';
 
@@ -41,7 +41,7 @@ describe('the current position', () => {
     const { services } = await renderMap();
 
     services.geolocation.position = NEW_POSITION;
-    await passTime(POSITION_INTERVAL_MS);
+    await advanceAppTime(POSITION_INTERVAL_MS);
 
     expect(getMapProps().currentPosition).toEqual(NEW_POSITION);
   });
@@ -54,7 +54,7 @@ describe('the current position', () => {
       'getCurrentPosition',
     );
 
-    await passTime(POSITION_INTERVAL_MS);
+    await advanceAppTime(POSITION_INTERVAL_MS);
 
     expect(getCurrentPosition).not.toHaveBeenCalled();
   });
@@ -126,7 +126,7 @@ describe('tiles', () => {
   test('count as failed after the timeout, and the pins and list remain', async () => {
     await renderMap();
 
-    await passTime(TILE_TIMEOUT_MS);
+    await advanceAppTime(TILE_TIMEOUT_MS);
 
     expect(screen.getByText(TILES_FAILED_TITLE)).toBeOnTheScreen();
     expect(getPins()).toHaveLength(4);
@@ -143,7 +143,7 @@ describe('tiles', () => {
 
   test('clear the notice when they load late', async () => {
     await renderMap();
-    await passTime(TILE_TIMEOUT_MS);
+    await advanceAppTime(TILE_TIMEOUT_MS);
 
     await fireMapEvent('tilesLoad');
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { YESTERDAY } from '../../../test/factories';
-import { press, settle } from '../../../test/renderApp';
+import { press, runAndFlush } from '../../../test/renderApp';
 import {
   buildRouteRecords,
   dragRow,
@@ -10,7 +10,7 @@ import {
   getRows,
   getStoredOrder,
   renderMap,
-} from '../../../test/routeMap';
+} from '../../../test/routeMapHelpers';
 import {
   skipAssignment,
   startAssignment,
@@ -19,7 +19,7 @@ import {
 const records = buildRouteRecords([1, 2, 3]);
 
 function runAccessibilityAction(locationName, actionName) {
-  return settle(() =>
+  return runAndFlush(() =>
     fireEvent(getRow(locationName), 'accessibilityAction', {
       nativeEvent: { actionName },
     }),
@@ -63,7 +63,7 @@ describe('the drawer', () => {
     await press('Expand list');
 
     const [, pressBack] = addEventListener.mock.lastCall;
-    await settle(pressBack);
+    await runAndFlush(pressBack);
 
     expect(screen.getByRole('button', { name: 'Expand list' })).toBeCollapsed();
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { press } from '../../../test/renderApp';
-import { renderMap } from '../../../test/routeMap';
+import { renderMap } from '../../../test/routeMapHelpers';
 
 test('shows the name and status of the pressed pin', async () => {
   await renderMap();

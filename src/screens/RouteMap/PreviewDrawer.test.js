@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAssignment, buildLocation } from '../../../test/factories';
-import { passTime, press, settle } from '../../../test/renderApp';
+import { advanceAppTime, press, runAndFlush } from '../../../test/renderApp';
 import {
   buildRouteRecords,
   getPins,
   getRow,
   getStoredOrder,
   renderMap,
-  runOnOtherDevice,
-} from '../../../test/routeMap';
+} from '../../../test/routeMapHelpers';
+import { runOnOtherDevice } from '../../../test/testDevice';
 import { REQUEST_TIMEOUT_MS } from '../../api/createApiClient';
 import {
   skipAssignment,
@@ -48,7 +48,7 @@ describe('while optimizing', () => {
     server.switches.delayMs = 2 * REQUEST_TIMEOUT_MS;
 
     await press('Optimize');
-    await passTime(REQUEST_TIMEOUT_MS);
+    await advanceAppTime(REQUEST_TIMEOUT_MS);
 
     expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
     expect(getPins()).toEqual(CURRENT_PINS);
@@ -164,7 +164,7 @@ describe('the preview', () => {
     await press('Settings');
 
     await press('Sign out');
-    await settle(() =>
+    await runAndFlush(() =>
       fireEvent.press(
         screen.getAllByRole('button', { name: 'Sign out' }).at(-1),
       ),
@@ -255,7 +255,7 @@ describe('Follow opening hours', () => {
     await press(HOURS_SWITCH, 'switch');
 
     await press('Cancel');
-    await settle(deliverResponse);
+    await runAndFlush(deliverResponse);
 
     expect(queryApplyButton()).toBeNull();
   });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildRecords, TOMORROW } from '../../../test/factories';
-import { press, settle } from '../../../test/renderApp';
+import { press, runAndFlush } from '../../../test/renderApp';
 import {
   buildRouteRecords,
   dragRow,
@@ -8,7 +8,7 @@ import {
   getPins,
   renderMap,
   selectDate,
-} from '../../../test/routeMap';
+} from '../../../test/routeMapHelpers';
 import {
   completeAssignment,
   skipAssignment,
@@ -111,7 +111,7 @@ describe('the camera', () => {
     await app.goOffline();
     const notice = screen.getByText('The map didn’t load');
     const setNoticeHeight = height =>
-      settle(() =>
+      runAndFlush(() =>
         fireEvent(notice, 'layout', { nativeEvent: { layout: { height } } }),
       );
     await setNoticeHeight(72);
@@ -160,7 +160,7 @@ describe('without stops to draw', () => {
     await press('Map', 'tab');
     expect(screen.getByLabelText('Loading stops')).toBeOnTheScreen();
 
-    await settle(deliverResponse);
+    await runAndFlush(deliverResponse);
     expect(screen.queryByLabelText('Loading stops')).not.toBeOnTheScreen();
   });
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { toTestTimestamp } from '../../../test/breakHelpers';
 import { TOMORROW } from '../../../test/factories';
 import { createApiError } from '../../../test/fakes/createFakeConnection';
-import { press, renderApp, settle } from '../../../test/renderApp';
+import { press, renderApp, runAndFlush } from '../../../test/renderApp';
 import { openSettingsWithQueue } from '../../../test/settingsHelpers';
 import { logAlarmCodeReveal } from '../../controllers/alarmCodeController';
 import {
@@ -44,7 +44,7 @@ describe('status', () => {
 
     await press('Sync now');
     expect(screen.getByRole('button', { name: 'Syncing…' })).toBeBusy();
-    await settle(deliverResponse);
+    await runAndFlush(deliverResponse);
 
     expect(screen.getByRole('button', { name: 'Sync now' })).toBeEnabled();
   });
@@ -70,7 +70,7 @@ describe('status', () => {
 
   test('syncs on Sync now although the network is reported offline', async () => {
     const { services } = await openSettings();
-    await settle(() => services.network.emit(false));
+    await runAndFlush(() => services.network.emit(false));
 
     await press('Sync now');
 

@@ -3,9 +3,9 @@ import { buildUser } from '../../../test/factories';
 import {
   press,
   renderApp,
-  renderAppWithQueuedWrite,
+  renderAppWithQueuedWrites,
 } from '../../../test/renderApp';
-import { getStopNames } from '../../../test/stopList';
+import { getStopNames } from '../../../test/stopListHelpers';
 import { skipAssignment } from '../../controllers/assignmentController';
 
 const SIGN_IN = 'Sign in with your organization';
@@ -94,7 +94,7 @@ describe('launch', () => {
 
 describe('session end', () => {
   async function renderExpiredSession() {
-    const app = await renderAppWithQueuedWrite(
+    const app = await renderAppWithQueuedWrites(
       skipAssignment('stop-1', 'Closed'),
     );
     app.server.revokeSessions('dana');
@@ -103,7 +103,7 @@ describe('session end', () => {
   }
 
   async function renderDeactivatedAccount() {
-    const app = await renderAppWithQueuedWrite(
+    const app = await renderAppWithQueuedWrites(
       skipAssignment('stop-1', 'Closed'),
     );
     app.server.putRecords({ users: [buildUser({ active: false })] });

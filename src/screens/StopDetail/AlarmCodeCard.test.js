@@ -1,10 +1,10 @@
 import { MS_PER_HOUR } from '@dropline/domain';
 import { screen } from '@testing-library/react-native';
-import { passTime, press, settle } from '../../../test/renderApp';
+import { advanceAppTime, press, runAndFlush } from '../../../test/renderApp';
 import {
   queryButton,
   renderLocationTab,
-} from '../../../test/stopDetailActions';
+} from '../../../test/stopDetailHelpers';
 
 const CODE = 'K7#4827';
 
@@ -37,7 +37,7 @@ test('keeps a masked code out of the view tree', async () => {
 test('counts the seconds down', async () => {
   await renderRevealedCode();
 
-  await passTime(6000);
+  await advanceAppTime(6000);
 
   expect(screen.getByText('Hide · 24 s')).toBeOnTheScreen();
 });
@@ -73,7 +73,7 @@ test.each([
   const { services } = await renderRevealedCode();
   services.clock.skewMs = skewMs;
 
-  await passTime(1000);
+  await advanceAppTime(1000);
 
   expect(isCodeInViewTree()).toBe(false);
 });
@@ -118,7 +118,7 @@ describe('while the log is being stored', () => {
       .spyOn(app.services.keyValueStorage, 'setItem')
       .mockReturnValueOnce(new Promise(resolve => (finishStoring = resolve)));
     await press('Reveal alarm code');
-    return { ...app, finishStoring: () => settle(finishStoring) };
+    return { ...app, finishStoring: () => runAndFlush(finishStoring) };
   }
 
   test('keeps the code masked', async () => {

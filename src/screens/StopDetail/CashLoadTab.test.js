@@ -12,7 +12,7 @@ import {
   openStop,
   renderStartedStop,
   renderStopDetail,
-} from '../../../test/stopDetailActions';
+} from '../../../test/stopDetailHelpers';
 
 async function renderCashLoad(cashLoadLines) {
   await renderStopDetail({

@@ -1,4 +1,4 @@
-import { MAX_NOTE_LENGTH, satisfiesCompletionRule } from '@dropline/domain';
+import { MAX_NOTE_LENGTH, isCompletionRuleMet } from '@dropline/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Text, TextField } from '../../components';
@@ -23,7 +23,7 @@ export function DiscrepancyNoteCard({ lines, note, isBlocked }) {
   }
 
   const remainingNames = lines.filter(line => !line.done).map(formatLineName);
-  const hasError = isBlocked && !satisfiesCompletionRule(lines, note.text);
+  const hasError = isBlocked && !isCompletionRuleMet(lines, note.text);
   return (
     <Card style={styles.card}>
       {isBlocked && remainingNames.length > 0 && (

@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from '@dropline/domain';
 import { screen } from '@testing-library/react-native';
 import { buildContact } from '../../../test/factories';
-import { enterText, passTime, press } from '../../../test/renderApp';
+import { enterText, advanceAppTime, press } from '../../../test/renderApp';
 import {
   buildStopRecords,
   finishTransition,
@@ -9,8 +9,8 @@ import {
   renderStartedStop,
   renderStopDetail,
   skipStop,
-  tickAllLines,
-} from '../../../test/stopDetailActions';
+  markAllLinesDone,
+} from '../../../test/stopDetailHelpers';
 
 function renderInstructions(overrides) {
   return renderStopDetail({ records: buildStopRecords(overrides) });
@@ -75,8 +75,8 @@ describe('history', () => {
 
   test('shows the start and finish times and who changed the stop last', async () => {
     await renderStartedStop();
-    await tickAllLines();
-    await passTime(5 * MS_PER_MINUTE);
+    await markAllLinesDone();
+    await advanceAppTime(5 * MS_PER_MINUTE);
     await press('Complete');
 
     await reopenScreen();

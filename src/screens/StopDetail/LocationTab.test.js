@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildContact } from '../../../test/factories';
 import { press } from '../../../test/renderApp';
-import { renderLocationTab } from '../../../test/stopDetailActions';
+import { renderLocationTab } from '../../../test/stopDetailHelpers';
 
 const HOURS = {
   0: null,

@@ -5,8 +5,8 @@ import {
   finishTransition,
   queryButton,
   renderStopDetail,
-  runOnOtherDevice,
-} from '../../../test/stopDetailActions';
+} from '../../../test/stopDetailHelpers';
+import { runOnOtherDevice } from '../../../test/testDevice';
 import { reassignAssignments } from '../../controllers/assignmentController';
 
 async function renderRemovedStop() {
@@ -36,8 +36,8 @@ test('replaces the actions when the open stop is reassigned', async () => {
   const { server, sync } = await renderStopDetail();
   await runOnOtherDevice(
     server,
+    [reassignAssignments(['stop-1'], 'marcus')],
     'sam',
-    reassignAssignments(['stop-1'], 'marcus'),
   );
 
   await sync();

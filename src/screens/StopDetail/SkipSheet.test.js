@@ -3,7 +3,7 @@ import { enterText, press } from '../../../test/renderApp';
 import {
   finishTransition,
   renderStopDetail,
-} from '../../../test/stopDetailActions';
+} from '../../../test/stopDetailHelpers';
 
 async function renderSkipSheet() {
   const app = await renderStopDetail();

@@ -8,11 +8,10 @@ import {
   queryButton,
   renderStartedStop,
   renderStopDetail,
-  runOnOtherDevice,
   skipStop,
-  tickAllLines,
-} from '../../../test/stopDetailActions';
-import { createTestServer } from '../../../test/testDevice';
+  markAllLinesDone,
+} from '../../../test/stopDetailHelpers';
+import { createTestServer, runOnOtherDevice } from '../../../test/testDevice';
 import {
   skipAssignment,
   startAssignment,
@@ -22,7 +21,7 @@ import { startLunch } from '../../controllers/breakController';
 /** Opens stop 1 as `userId` after Dana ran `thunk` on another phone. */
 async function renderStopAfter(thunk, userId = 'dana') {
   const server = createTestServer();
-  await runOnOtherDevice(server, 'dana', thunk);
+  await runOnOtherDevice(server, [thunk]);
   return renderStopDetail({ server, userId });
 }
 
@@ -39,7 +38,7 @@ test('completes a routine stop with Start Stop, its ticks and Complete', async (
   const { getServerAssignment } = await renderStopDetail();
 
   await press('Start Stop');
-  await tickAllLines();
+  await markAllLinesDone();
   await press('Complete');
 
   expect(getServerAssignment().status).toBe('completed');
@@ -57,7 +56,7 @@ test('completes a stop without a cash load and without a note', async () => {
 
 test('returns to Stops after Complete', async () => {
   await renderStartedStop();
-  await tickAllLines();
+  await markAllLinesDone();
 
   await press('Complete');
   await finishTransition();
@@ -76,7 +75,7 @@ test('returns to Stops after Skip', async () => {
 
 test('stays on the stop with a message when a completion cannot be stored', async () => {
   const { services } = await renderStartedStop();
-  await tickAllLines();
+  await markAllLinesDone();
   jest
     .spyOn(services.keyValueStorage, 'setItem')
     .mockRejectedValue(new Error('Storage is full'));
@@ -113,7 +112,7 @@ describe('when its day has passed', () => {
     const app = await renderStartedStop();
     await moveToNextDay(app);
 
-    await tickAllLines();
+    await markAllLinesDone();
     await press('Complete');
 
     expect(app.getServerAssignment().status).toBe('completed');

@@ -5,10 +5,13 @@ import {
   openStop,
   queryButton,
   renderStopDetail,
-  runOnOtherDevice,
   skipStop,
-} from '../../../test/stopDetailActions';
-import { createTestServer, signInDevice } from '../../../test/testDevice';
+} from '../../../test/stopDetailHelpers';
+import {
+  createTestServer,
+  signInDevice,
+  runOnOtherDevice,
+} from '../../../test/testDevice';
 import {
   completeAssignment,
   reassignAssignments,
@@ -23,9 +26,11 @@ describe('after a skip loses to another device’s completion', () => {
     await goOffline();
     await runOnOtherDevice(
       server,
+      [
+        startAssignment('stop-1'),
+        completeAssignment('stop-1', 'Loaded by the supervisor'),
+      ],
       'sam',
-      startAssignment('stop-1'),
-      completeAssignment('stop-1', 'Loaded by the supervisor'),
     );
     await skipStop('Closed');
     await finishTransition();
@@ -67,8 +72,8 @@ describe('after the server rejects the completion of a reassigned stop', () => {
     await device.run(completeAssignment('stop-1', 'Hopper was full'));
     await runOnOtherDevice(
       server,
+      [reassignAssignments(['stop-1'], 'marcus')],
       'sam',
-      reassignAssignments(['stop-1'], 'marcus'),
     );
     await device.goOnline();
     device.stop();

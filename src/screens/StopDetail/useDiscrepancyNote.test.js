@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { enterText, press, settle } from '../../../test/renderApp';
+import { enterText, press, runAndFlush } from '../../../test/renderApp';
 import {
   finishTransition,
   queryButton,
   renderStartedStop,
   skipStop,
-  tickAllLines,
-} from '../../../test/stopDetailActions';
+  markAllLinesDone,
+} from '../../../test/stopDetailHelpers';
 
 const NOTE = 'Cassette A was short by 5 bills.';
 
@@ -20,7 +20,7 @@ async function renderTypedNote(text = NOTE) {
 test('saves the note when its field loses focus', async () => {
   const { getServerAssignment } = await renderTypedNote();
 
-  await settle(() => fireEvent(screen.getByDisplayValue(NOTE), 'blur'));
+  await runAndFlush(() => fireEvent(screen.getByDisplayValue(NOTE), 'blur'));
 
   expect(getServerAssignment().discrepancyNote).toBe(NOTE);
 });
@@ -56,7 +56,7 @@ test('saves the note when the stop is skipped', async () => {
 
 test('saves a note with a completion whose lines are all ticked', async () => {
   const { getServerAssignment } = await renderTypedNote();
-  await tickAllLines();
+  await markAllLinesDone();
 
   await press('Complete');
 

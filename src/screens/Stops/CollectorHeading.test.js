@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildUser } from '../../../test/factories';
 import { enterText, press, renderApp } from '../../../test/renderApp';
-import { getStopNames } from '../../../test/stopList';
-import { buildTeamRecords, switchScope } from '../../../test/supervisor';
+import { getStopNames } from '../../../test/stopListHelpers';
+import { buildTeamRecords, switchScope } from '../../../test/supervisorHelpers';
 import { createTestServer } from '../../../test/testDevice';
 
 function renderEveryone(records = buildTeamRecords()) {

@@ -6,7 +6,7 @@ import {
   buildRoute,
 } from '../../../test/factories';
 import { enterText, press, renderApp } from '../../../test/renderApp';
-import { getStopNames } from '../../../test/stopList';
+import { getStopNames } from '../../../test/stopListHelpers';
 
 function renderStops() {
   const records = buildRecords({

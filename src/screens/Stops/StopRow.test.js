@@ -10,12 +10,12 @@ import {
   TOMORROW,
 } from '../../../test/factories';
 import {
-  passTime,
+  advanceAppTime,
   press,
   renderApp,
-  renderAppWithQueuedWrite,
+  renderAppWithQueuedWrites,
 } from '../../../test/renderApp';
-import { getStopRow, pickStopsDate } from '../../../test/stopList';
+import { getStopRow, pickStopsDate } from '../../../test/stopListHelpers';
 import { createTestServer, signInDevice } from '../../../test/testDevice';
 import {
   completeAssignment,
@@ -87,7 +87,7 @@ describe('"Closed now"', () => {
     await renderStop({ location: { hours } });
     expect(queryRowText('Closed now')).toBeNull();
 
-    await passTime(MS_PER_MINUTE);
+    await advanceAppTime(MS_PER_MINUTE);
 
     expect(queryRowText('Closed now')).toBeOnTheScreen();
   });
@@ -124,7 +124,7 @@ describe('"Closed now"', () => {
 
 describe('current stop', () => {
   test('is the first pending stop', async () => {
-    const { services } = await renderAppWithQueuedWrite(
+    const { services } = await renderAppWithQueuedWrites(
       skipAssignment('stop-1', 'Closed'),
     );
 
@@ -135,7 +135,7 @@ describe('current stop', () => {
   });
 
   test('offers Continue while in progress', async () => {
-    await renderAppWithQueuedWrite(startAssignment('stop-2'));
+    await renderAppWithQueuedWrites(startAssignment('stop-2'));
 
     expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
@@ -161,13 +161,13 @@ describe('current stop', () => {
 
 describe('sync marks', () => {
   test('marks a stop whose write is queued', async () => {
-    await renderAppWithQueuedWrite(skipAssignment('stop-1', 'Closed'));
+    await renderAppWithQueuedWrites(skipAssignment('stop-1', 'Closed'));
 
     expect(queryRowText('Waiting to sync')).toBeOnTheScreen();
   });
 
   test('removes the mark after the upload', async () => {
-    const app = await renderAppWithQueuedWrite(
+    const app = await renderAppWithQueuedWrites(
       skipAssignment('stop-1', 'Closed'),
     );
 

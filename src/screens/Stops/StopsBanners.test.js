@@ -8,12 +8,12 @@ import {
   TOMORROW,
 } from '../../../test/factories';
 import {
-  passTime,
+  advanceAppTime,
   press,
   renderApp,
-  renderAppWithQueuedWrite,
+  renderAppWithQueuedWrites,
 } from '../../../test/renderApp';
-import { getStopNames } from '../../../test/stopList';
+import { getStopNames } from '../../../test/stopListHelpers';
 import { createTestServer, signInDevice } from '../../../test/testDevice';
 import {
   completeAssignment,
@@ -26,7 +26,7 @@ describe('offline', () => {
     const app = await renderApp();
     await app.goOffline();
 
-    await passTime(5 * MS_PER_MINUTE);
+    await advanceAppTime(5 * MS_PER_MINUTE);
 
     expect(
       screen.getByText('Offline – showing data synced at 10:00'),
@@ -34,7 +34,7 @@ describe('offline', () => {
   });
 
   test('counts the queued writes', async () => {
-    await renderAppWithQueuedWrite(skipAssignment('stop-1', 'Closed'));
+    await renderAppWithQueuedWrites(skipAssignment('stop-1', 'Closed'));
 
     expect(screen.getByText('1 waiting')).toBeOnTheScreen();
   });
@@ -51,7 +51,7 @@ describe('offline', () => {
 
 describe('rejected write', () => {
   async function renderRejectedSkip() {
-    const app = await renderAppWithQueuedWrite(
+    const app = await renderAppWithQueuedWrites(
       skipAssignment('stop-1', 'Closed'),
     );
     const otherDevice = await signInDevice(app.server);
@@ -72,7 +72,7 @@ describe('rejected write', () => {
   test('stays counted after the toast has gone', async () => {
     await renderRejectedSkip();
 
-    await passTime(10_000);
+    await advanceAppTime(10_000);
 
     expect(screen.getByRole('alert')).toHaveTextContent('1 change not saved');
   });
@@ -80,7 +80,7 @@ describe('rejected write', () => {
 
 describe('progress', () => {
   test('counts a skipped stop as done', async () => {
-    await renderAppWithQueuedWrite(skipAssignment('stop-1', 'Closed'));
+    await renderAppWithQueuedWrites(skipAssignment('stop-1', 'Closed'));
 
     expect(screen.getByText('Tue, Jan 12 · 1 of 3 done')).toBeOnTheScreen();
   });

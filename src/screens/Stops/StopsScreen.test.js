@@ -9,12 +9,12 @@ import {
 } from '../../../test/factories';
 import {
   createAppServices,
-  passTime,
+  advanceAppTime,
   press,
   renderApp,
-  settle,
+  runAndFlush,
 } from '../../../test/renderApp';
-import { getStopNames, pickStopsDate } from '../../../test/stopList';
+import { getStopNames, pickStopsDate } from '../../../test/stopListHelpers';
 import { createTestServer } from '../../../test/testDevice';
 
 const FRIDAY = '2027-01-15';
@@ -79,7 +79,7 @@ describe('loading', () => {
     const { server } = await renderApp();
     server.deleteAssignment('stop-2');
 
-    await settle(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
+    await runAndFlush(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
 
     expect(getStopNames()).toEqual(['Location 1', 'Location 3']);
   });
@@ -154,7 +154,7 @@ describe('dates', () => {
   test('moves to the new day on returning to the foreground', async () => {
     const app = await renderWithStopOn(TOMORROW);
     await app.setAppState('background');
-    await passTime(14 * MS_PER_HOUR);
+    await advanceAppTime(14 * MS_PER_HOUR);
 
     await app.setAppState('active');
 

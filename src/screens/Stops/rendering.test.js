@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildAssignment } from '../../../test/factories';
 import { enterText, press, renderApp } from '../../../test/renderApp';
-import { openStop } from '../../../test/stopDetailActions';
+import { openStop } from '../../../test/stopDetailHelpers';
 import * as sequenceBadgeModule from '../../components/SequenceBadge';
 import * as dayProgressBarModule from './DayProgressBar';
 

@@ -35,7 +35,7 @@ export const selectLocationEquipment = createSortedByNameSelector(
   createGroupSelector('equipment', 'locationId'),
 );
 
-/** The completions and skips that the server refused for a stop, from any phone. */
+/** The completions and skips that the server rejected for a stop, from any phone. */
 export const selectAssignmentRejections = createGroupSelector(
   'rejectedWrites',
   'assignmentId',

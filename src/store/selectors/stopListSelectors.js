@@ -1,4 +1,4 @@
-import { getOpeningStatus } from '@dropline/domain';
+import { getOpeningStatus, isFinishedStatus } from '@dropline/domain';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { createSearchMatcher, toSearchKey } from '../../utils/searchText';
 import { toLocalDateTime } from '../../utils/time';
@@ -43,14 +43,14 @@ const selectFilterEntries = createSelector(
 export const selectFilteredAssignments = createSelector(
   [selectFilterEntries, selectStopFilters],
   (entries, { query, groups }) => {
-    const matchesQuery = createSearchMatcher(query);
+    const isQueryMatch = createSearchMatcher(query);
     const activeGroups = Object.keys(groups).filter(
       group => groups[group].length > 0,
     );
-    const matchesGroups = entry =>
+    const isGroupMatch = entry =>
       activeGroups.every(group => groups[group].includes(entry[group]));
     return entries
-      .filter(entry => matchesQuery(entry.searchKey) && matchesGroups(entry))
+      .filter(entry => isQueryMatch(entry.searchKey) && isGroupMatch(entry))
       .map(entry => entry.assignment);
   },
 );
@@ -75,9 +75,7 @@ export const selectDayProgress = createSelector(
   [selectVisibleAssignments],
   assignments => {
     const statuses = assignments.map(({ status }) => status);
-    const doneCount = statuses.filter(
-      status => status === 'completed' || status === 'skipped',
-    ).length;
+    const doneCount = statuses.filter(isFinishedStatus).length;
     return { statuses, doneCount, stopCount: statuses.length };
   },
   REUSE_EQUAL_RESULT,

@@ -25,7 +25,7 @@ export const selectQueuedWrites = createSelector([selectWrites], writes =>
   writes.filter(write => write.rejectionCode === null),
 );
 
-/** This phone's writes that the server refused, until the user dismisses them. */
+/** This phone's writes that the server rejected, until the user dismisses them. */
 export const selectUnsavedWrites = createSelector([selectWrites], writes =>
   writes.filter(write => write.rejectionCode !== null),
 );

@@ -15,7 +15,7 @@ const KEY_PREFIX = 'write/';
  * @property {string | null} subject The location or contact name, for display.
  * @property {string} updatedAt The client timestamp.
  * @property {number} serverErrorCount The number of 500 responses so far.
- * @property {string | null} rejectionCode Set once the server has refused it.
+ * @property {string | null} rejectionCode Set once the server has rejected it.
  */
 
 /** An entry that fails authentication is reported to the user, never dropped. */

@@ -1,3 +1,4 @@
+import { MS_PER_HOUR } from '@dropline/domain';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import storedVersion1 from '../../../test/storedData/version1.json';
 import {
@@ -15,7 +16,7 @@ import {
 } from '../../store/selectors';
 
 // The sample is a phone's storage after an offline morning with every type of
-// write. It stands for installed phones, so it is never edited.
+// write. It represents installed phones, so it is never edited.
 async function launchOfflineWith(storedData) {
   const services = createFakeServices(createTestServer());
   services.connection.isOffline = true;
@@ -27,7 +28,7 @@ async function launchOfflineWith(storedData) {
       services[storageName].entries.set(key, value),
     );
   }
-  await advanceTime(60 * 60 * 1000);
+  await advanceTime(MS_PER_HOUR);
   return launchDevice(services);
 }
 

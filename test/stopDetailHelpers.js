@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { syncNow } from '../src/controllers/syncController';
 import { buildAssignment, buildLocation, buildRecords } from './factories';
-import { passTime, press, renderApp } from './renderApp';
-import { signInDevice } from './testDevice';
+import { advanceAppTime, press, renderApp } from './renderApp';
 
 const TRANSITION_DURATION_MS = 1000;
 
@@ -50,7 +48,7 @@ export async function renderContacts(contacts = []) {
   };
 }
 
-export async function tickAllLines() {
+export async function markAllLinesDone() {
   await press(/^Cassette A/, 'checkbox');
   await press(/^Coin Hopper/, 'checkbox');
 }
@@ -62,18 +60,9 @@ export async function skipStop(reason) {
 }
 
 export function finishTransition() {
-  return passTime(TRANSITION_DURATION_MS);
+  return advanceAppTime(TRANSITION_DURATION_MS);
 }
 
 export function queryButton(name) {
   return screen.queryByRole('button', { name });
-}
-
-/** Signs `userId` in on a second phone, runs `thunks` there and uploads them. */
-export async function runOnOtherDevice(server, userId, ...thunks) {
-  const device = await signInDevice(server, userId);
-  for (const thunk of [...thunks, syncNow()]) {
-    await device.run(thunk);
-  }
-  device.stop();
 }

@@ -47,8 +47,8 @@ function createExportedAssignments() {
   );
 }
 
-/** Returns the function that creates each schedule's world on the real server. */
-export function createWorldFactory({ config, db }) {
+/** Returns the function that creates each schedule's environment on the real server. */
+export function createEnvironmentFactory({ config, db }) {
   let clock;
   const app = createApp({
     config,
@@ -68,7 +68,7 @@ export function createWorldFactory({ config, db }) {
   }
 
   /** A new organization with its back office and three signed-in devices. */
-  return async function createWorld(networkOptions) {
+  return async function createEnvironment(networkOptions) {
     clock = createVirtualClock(START_TIMESTAMP);
     const organization = await createTestOrganization({ app, db, clock });
     const exportedAssignments = createExportedAssignments();

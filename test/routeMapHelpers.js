@@ -1,13 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TODAY, buildAssignment, buildRecords } from './factories';
-import {
-  createAppServices,
-  enterText,
-  press,
-  renderApp,
-  settle,
-} from './renderApp';
-import { createTestServer, signInDevice } from './testDevice';
+import { createAppServices, press, renderApp, runAndFlush } from './renderApp';
+import { createTestServer, runOnOtherDevice } from './testDevice';
+import { pickStopsDate } from './stopListHelpers';
 
 /**
  * Stops in the order of `numbers`. The locations lie in a line north of the
@@ -20,15 +15,6 @@ export function buildRouteRecords(numbers = [3, 1, 4, 2], overrides = {}) {
       buildAssignment(number, { sequence: index + 1, ...overrides }),
     ),
   });
-}
-
-/** Dispatches the controllers on another phone, which syncs after each. */
-export async function runOnOtherDevice(server, thunks, userId = 'dana') {
-  const device = await signInDevice(server, userId);
-  for (const thunk of thunks) {
-    await device.run(thunk);
-  }
-  device.stop();
 }
 
 /**
@@ -56,8 +42,7 @@ export async function renderMap({
 
 export async function selectDate(date) {
   await press('Stops', 'tab');
-  await press(/^Change date/);
-  await enterText('Date picker', date);
+  await pickStopsDate(date);
 }
 
 export function getMapProps() {
@@ -65,7 +50,7 @@ export function getMapProps() {
 }
 
 export function fireMapEvent(eventName) {
-  return settle(() => fireEvent(screen.getByTestId('map'), eventName));
+  return runAndFlush(() => fireEvent(screen.getByTestId('map'), eventName));
 }
 
 /** Returns each pin as "<label> <assignment id>". */
@@ -88,7 +73,7 @@ export function getRow(locationName) {
 /** `from` and `to` are indexes among the pending stops. */
 export function dragRow(from, to) {
   const [handle] = screen.getAllByTestId('drag-handle');
-  return settle(() => fireEvent(handle, 'reorder', { from, to }));
+  return runAndFlush(() => fireEvent(handle, 'reorder', { from, to }));
 }
 
 export function getStoredOrder(server, date = TODAY) {
