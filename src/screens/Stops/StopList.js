@@ -12,6 +12,8 @@ import { isHeading, selectStopListItems } from './selectStopListItems';
 import { StopRow } from './StopRow';
 import { useScrollToCurrentStop } from './useScrollToCurrentStop';
 
+/** About two rows beyond each edge, all of which a keystroke can replace. */
+const DRAW_DISTANCE = 250;
 const NO_POSITION_MAINTENANCE = { disabled: true };
 
 function getItemKey(item) {
@@ -59,6 +61,7 @@ function ItemList({ items, listRef, onLoad }) {
       getItemType={getItemType}
       keyExtractor={getItemKey}
       renderItem={renderItem}
+      drawDistance={DRAW_DISTANCE}
       CellRendererComponent={ListCell}
       ListEmptyComponent={NoMatchState}
       refreshControl={refreshControl}
