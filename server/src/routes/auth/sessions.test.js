@@ -40,6 +40,13 @@ describe('access token', () => {
     expect((await server.supervisor.sync()).assignments).toEqual([]);
   });
 
+  it('gets 401 after the user was deactivated and reactivated', async () => {
+    await server.updateUser('collector', { active: false });
+    await server.updateUser('collector', { active: true });
+
+    expect(await getSyncStatus(server.collector)).toBe(401);
+  });
+
   it("gets 401 after the user's ssoSubject has changed", async () => {
     await server.updateUser('collector', { ssoSubject: randomUUID() });
 

@@ -53,9 +53,16 @@ function hasNewSubject({ row, stored }) {
   );
 }
 
+/** Deactivation also locks out a lost phone, which must stay locked out. */
+function isReactivated({ row, stored }) {
+  return stored?.active === false && row.active;
+}
+
 async function saveUsers(tx, changes, { orgId }) {
   const rows = changes.map(({ row }) => row);
-  const userIds = changes.filter(hasNewSubject).map(({ row }) => row.id);
+  const userIds = changes
+    .filter(change => hasNewSubject(change) || isReactivated(change))
+    .map(({ row }) => row.id);
   await revokeUserSessions(tx, { orgId, userIds });
   await releaseSubjects(tx, orgId, rows);
   await upsertRows(tx, users, orgId, rows);
