@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import {
   ButtonRow,
   CompactTextScope,
+  Divider,
   Switch,
   Tag,
   useToast,
@@ -94,6 +95,7 @@ export function PreviewDrawer({ drawer, preview }) {
           ))}
         </View>
       </ScrollView>
+      <Divider />
       <View
         style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
       >
@@ -119,5 +121,5 @@ export function PreviewDrawer({ drawer, preview }) {
 const styles = StyleSheet.create({
   saving: { maxWidth: '45%', pointerEvents: 'none' },
   section: { paddingHorizontal: spacing.lg },
-  footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
+  footer: { paddingTop: spacing.md, paddingHorizontal: spacing.lg },
 });
