@@ -96,17 +96,19 @@ export function reopenAssignment(assignmentId) {
  */
 export function reassignAssignments(assignmentIds, collectorId) {
   return async dispatch => {
-    const errorCodes = [];
-    for (const assignmentId of assignmentIds) {
-      const { errorCode } = await dispatch(
-        updateAssignment(assignmentId, assignment =>
-          assignment.collectorId === collectorId ? null : { collectorId },
+    // The writes are stored in call order, and all of them before any response.
+    const results = await Promise.all(
+      assignmentIds.map(assignmentId =>
+        dispatch(
+          updateAssignment(assignmentId, assignment =>
+            assignment.collectorId === collectorId ? null : { collectorId },
+          ),
         ),
-      );
-      if (errorCode) {
-        errorCodes.push(errorCode);
-      }
-    }
+      ),
+    );
+    const errorCodes = results
+      .map(({ errorCode }) => errorCode)
+      .filter(Boolean);
     return {
       reassignedCount: assignmentIds.length - errorCodes.length,
       errorCode: errorCodes[0],
