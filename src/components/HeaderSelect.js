@@ -1,3 +1,4 @@
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import {
   COMPACT_MAX_FONT_SCALE,
   makeStyles,
@@ -12,17 +13,18 @@ import { Touchable } from './Touchable';
 /** A pill in the header that shows the chosen `value` and opens its choices. */
 export function HeaderSelect({ label, icon, value, onPress }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Touchable
       label={`${label}: ${value}`}
       onPress={onPress}
       style={styles.pill}
     >
-      <Icon name={icon} color="onHeader" />
+      {!isNarrow && <Icon name={icon} color="onHeader" />}
       <Text
-        variant="bodyStrong"
+        variant={isNarrow ? 'controlStrong' : 'bodyStrong'}
         color="onHeader"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={styles.value}
       >
@@ -35,9 +37,10 @@ export function HeaderSelect({ label, icon, value, onPress }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   pill: {
-    height: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
-    borderRadius: radii.pill,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.sheet,
     backgroundColor: colors.headerControl,
     flexDirection: 'row',
     alignItems: 'center',

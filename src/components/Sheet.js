@@ -127,7 +127,7 @@ function SheetContent({
             </Text>
           ) : null}
         </View>
-        {accessory}
+        <CompactTextScope>{accessory}</CompactTextScope>
       </View>
       {header && <View style={styles.header}>{header}</View>}
       {isScrollable ? (

@@ -21,6 +21,11 @@ textarea {
   outline: none;
 }
 
+/* Yoga lets a text shrink below its longest word, and CSS does not by default. */
+[dir='auto'] {
+  min-width: 0;
+}
+
 body {
   overflow: hidden;
 }
