@@ -6,9 +6,9 @@ import { computeHash } from '../../server/src/utils/tokens.js';
 import {
   TODAY,
   TOMORROW,
-  createAssignment,
-  createCassette,
-  createContact,
+  buildAssignment,
+  buildCassetteLine,
+  buildContact,
   getTimestamp,
 } from '../../server/test/factories.js';
 import { createTestOrganization } from '../../server/test/testOrganization.js';
@@ -32,10 +32,10 @@ function createExportedAssignments() {
       Array.from({ length: STOPS_PER_DAY }, (_, index) => {
         const id = `${date}-${collectorId}-${index + 1}`;
         const cashLoadLines = [
-          createCassette({ id: `${id}-a` }),
-          createCassette({ id: `${id}-b` }),
+          buildCassetteLine({ id: `${id}-a` }),
+          buildCassetteLine({ id: `${id}-b` }),
         ];
-        return createAssignment({
+        return buildAssignment({
           id,
           date,
           collectorId,
@@ -74,7 +74,7 @@ export function createEnvironmentFactory({ config, db }) {
     const exportedAssignments = createExportedAssignments();
     await organization.backOffice.putRecords({
       assignments: exportedAssignments,
-      contacts: [createContact()],
+      contacts: [buildContact()],
     });
 
     const network = createFaultyNetwork({ app, clock, ...networkOptions });

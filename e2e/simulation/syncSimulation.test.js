@@ -4,7 +4,7 @@ import { loadConfig } from '../../server/src/config.js';
 import { createDatabase } from '../../server/src/db/database.js';
 import { createLogger } from '../../server/src/logger.js';
 import { createTestDatabase } from '../../server/test/database.js';
-import { TEST_ENV } from '../../server/test/testServer.js';
+import { TEST_ENV } from '../../server/test/environment.js';
 import { runSchedule } from './runSchedule.js';
 import { scheduleArbitrary } from './steps.js';
 import { createEnvironmentFactory } from './environment.js';

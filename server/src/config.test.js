@@ -1,15 +1,15 @@
 import { expect, it } from 'vitest';
-import { TEST_ENV } from '../test/testServer.js';
+import { TEST_ENV } from '../test/environment.js';
 import { loadConfig } from './config.js';
 
 const ENV = { ...TEST_ENV, DATABASE_URL: 'postgres://localhost/dropline' };
 
-it('listens on loopback and trusts no proxy by default', () => {
-  expect(loadConfig(ENV)).toMatchObject({
-    host: '127.0.0.1',
-    port: 4000,
-    trustedProxyCount: 0,
-  });
+it('listens on loopback by default', () => {
+  expect(loadConfig(ENV)).toMatchObject({ host: '127.0.0.1', port: 4000 });
+});
+
+it('trusts no proxy by default', () => {
+  expect(loadConfig(ENV).trustedProxyCount).toBe(0);
 });
 
 it.each([

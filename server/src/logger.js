@@ -21,10 +21,12 @@ function serializeError(error) {
   if (!(error instanceof Error)) {
     return undefined;
   }
-  const quotesData = ERRORS_THAT_QUOTE_DATA.some(type => error instanceof type);
+  const canQuoteData = ERRORS_THAT_QUOTE_DATA.some(
+    type => error instanceof type,
+  );
   return {
     type: error.constructor.name,
-    message: quotesData ? undefined : error.message,
+    message: canQuoteData ? undefined : error.message,
     code: error.code,
     constraint: error.constraint,
     oauthError: typeof error.error === 'string' ? error.error : undefined,

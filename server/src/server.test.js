@@ -1,5 +1,5 @@
 import { expect, it, onTestFinished } from 'vitest';
-import { createRoute } from '../test/factories.js';
+import { buildRoute } from '../test/factories.js';
 import { openTransaction, waitUntilBlocked } from '../test/openTransaction.js';
 import { useTestServer } from '../test/testServer.js';
 import { lockBackOfficeWrites } from './db/locks.js';
@@ -34,7 +34,7 @@ it('finishes a request in flight before it closes', async () => {
   );
   const response = putRecords(
     httpServer,
-    JSON.stringify({ routes: [createRoute()] }),
+    JSON.stringify({ routes: [buildRoute()] }),
   );
   await waitUntilBlocked(server.db);
 

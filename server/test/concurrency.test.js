@@ -2,9 +2,9 @@ import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { lockBackOfficeWrites } from '../src/db/locks.js';
 import {
-  createAssignment,
-  createAssignments,
-  createContact,
+  buildAssignment,
+  buildAssignments,
+  buildContact,
   getTimestamp,
   TODAY,
 } from './factories.js';
@@ -36,7 +36,7 @@ function updateStopWithoutCommit() {
 }
 
 it("starts only one of a collector's stops", async () => {
-  await server.backOffice.putRecords({ assignments: createAssignments(4) });
+  await server.backOffice.putRecords({ assignments: buildAssignments(4) });
   const clients = await addSupervisors(4);
 
   const statuses = await getSortedStatuses(
@@ -49,7 +49,7 @@ it("starts only one of a collector's stops", async () => {
 });
 
 it('accepts only one completion of a stop', async () => {
-  await server.backOffice.putRecords({ assignments: [createAssignment()] });
+  await server.backOffice.putRecords({ assignments: [buildAssignment()] });
   const clients = await addSupervisors(3);
 
   const statuses = await getSortedStatuses(
@@ -75,7 +75,7 @@ it("opens only one of a user's breaks", async () => {
 });
 
 it('gives stops that are reassigned at once distinct sequences', async () => {
-  await server.backOffice.putRecords({ assignments: createAssignments(4) });
+  await server.backOffice.putRecords({ assignments: buildAssignments(4) });
   const clients = await addSupervisors(4);
 
   await Promise.all(
@@ -92,7 +92,7 @@ it('gives stops that are reassigned at once distinct sequences', async () => {
 });
 
 it('does not make a batch wait for a stop that it leaves unchanged', async () => {
-  const batch = { assignments: [createAssignment()] };
+  const batch = { assignments: [buildAssignment()] };
   await server.backOffice.putRecords(batch);
   const crewWrite = await updateStopWithoutCommit();
 
@@ -103,11 +103,11 @@ it('does not make a batch wait for a stop that it leaves unchanged', async () =>
 });
 
 it('keeps a status that commits while a batch is running', async () => {
-  await server.backOffice.putRecords({ assignments: [createAssignment()] });
+  await server.backOffice.putRecords({ assignments: [buildAssignment()] });
   const crewWrite = await updateStopWithoutCommit();
 
   const result = server.backOffice.putRecords({
-    assignments: [createAssignment({ instructions: 'New' })],
+    assignments: [buildAssignment({ instructions: 'New' })],
   });
   await waitUntilBlocked(server.db);
   await crewWrite.commit();
@@ -166,8 +166,8 @@ describe.each([
 
     beforeEach(async () => {
       await server.backOffice.putRecords({
-        assignments: [createAssignment()],
-        contacts: [createContact()],
+        assignments: [buildAssignment()],
+        contacts: [buildContact()],
       });
       const clients = await addSupervisors(20);
       batch = await openTransaction(server.db, tx =>
@@ -200,10 +200,10 @@ describe.each([
 );
 
 it('has no deadlock between reorders, reassignments, batches and the feed', async () => {
-  const stops = createAssignments(8);
+  const stops = buildAssignments(8);
   await server.backOffice.putRecords({
     assignments: stops,
-    contacts: [createContact()],
+    contacts: [buildContact()],
   });
   const [first, second, third] = await addSupervisors(3);
   const assignmentIds = stops.map(stop => stop.id).reverse();
@@ -215,7 +215,7 @@ it('has no deadlock between reorders, reassignments, batches and the feed', asyn
       ...(await getSortedStatuses([
         server.backOffice.put('/backoffice/records', {
           users: Object.values(server.users).map(user => ({ ...user, name })),
-          contacts: [createContact({ name })],
+          contacts: [buildContact({ name })],
           assignments: stops
             .toReversed()
             .map(stop => ({ ...stop, instructions: name })),

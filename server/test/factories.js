@@ -11,7 +11,7 @@ export function getTimestamp(time, date = TODAY) {
   return new Date(`${date}T${time}:00-06:00`).toISOString();
 }
 
-export function createUser(fields) {
+export function buildUser(fields) {
   return {
     id: 'collector',
     name: 'Dana Reyes',
@@ -22,11 +22,11 @@ export function createUser(fields) {
   };
 }
 
-export function createRoute(fields) {
+export function buildRoute(fields) {
   return { id: 'route', name: 'North Loop', ...fields };
 }
 
-export function createLocation(fields) {
+export function buildLocation(fields) {
   return {
     id: 'location',
     name: 'Northside Tap',
@@ -40,7 +40,7 @@ export function createLocation(fields) {
   };
 }
 
-export function createEquipment(fields) {
+export function buildEquipment(fields) {
   return {
     id: 'equipment',
     locationId: 'location',
@@ -49,7 +49,7 @@ export function createEquipment(fields) {
   };
 }
 
-export function createContact(fields) {
+export function buildContact(fields) {
   return {
     id: 'contact',
     locationId: 'location',
@@ -60,7 +60,7 @@ export function createContact(fields) {
   };
 }
 
-export function createCassette(fields) {
+export function buildCassetteLine(fields) {
   return {
     id: 'cassette',
     kind: 'cassette',
@@ -71,7 +71,7 @@ export function createCassette(fields) {
   };
 }
 
-export function createCan(fields) {
+export function buildCanLine(fields) {
   return {
     id: 'can',
     kind: 'validator_can',
@@ -81,7 +81,7 @@ export function createCan(fields) {
   };
 }
 
-export function createCoin(fields) {
+export function buildCoinLine(fields) {
   return {
     id: 'coin',
     kind: 'coin',
@@ -92,7 +92,7 @@ export function createCoin(fields) {
   };
 }
 
-export function createAssignment(fields) {
+export function buildAssignment(fields) {
   return {
     id: 'stop',
     date: TODAY,
@@ -104,10 +104,10 @@ export function createAssignment(fields) {
   };
 }
 
-/** Creates `stop-1`, `stop-2` and so on, in sequence. */
-export function createAssignments(count, fields) {
+/** Builds `stop-1`, `stop-2` and so on, in sequence. */
+export function buildAssignments(count, fields) {
   return Array.from({ length: count }, (_, index) =>
-    createAssignment({
+    buildAssignment({
       id: `stop-${index + 1}`,
       sequence: index + 1,
       ...fields,

@@ -2,7 +2,7 @@ import { createHash, generateKeyPairSync, randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import Provider from 'oidc-provider';
-import { TEST_ENV } from './testServer.js';
+import { TEST_ENV } from './environment.js';
 
 export const APP_REDIRECT_URI = 'com.dropline.app:/oauth/callback';
 
@@ -65,7 +65,7 @@ function createProvider(issuerUrl) {
   });
 }
 
-/** Signs in the login of the X-Login header. Without one, the user has refused. */
+/** Signs in the login of the X-Login header. Without one, the result is access_denied. */
 async function finishInteraction(provider, request, response) {
   const accountId = request.headers['x-login'];
   if (!accountId) {

@@ -14,7 +14,8 @@ import {
   sendRequest,
   storeSampleRecords,
 } from './sampleRequests.js';
-import { TEST_ENV, useTestServer } from './testServer.js';
+import { useTestServer } from './testServer.js';
+import { TEST_ENV } from './environment.js';
 
 const server = useTestServer();
 

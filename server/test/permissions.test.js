@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createUser } from './factories.js';
+import { buildUser } from './factories.js';
 import { operations } from './openApi.js';
 import {
   createSampleRequest,
@@ -59,7 +59,7 @@ async function getDeactivatedCollector() {
 async function createForeignSupervisor() {
   const { backOffice, signIn } = await createEmptyOrganization(server);
   await backOffice.putRecords({
-    users: [createUser({ id: 'foreignSupervisor', role: 'supervisor' })],
+    users: [buildUser({ id: 'foreignSupervisor', role: 'supervisor' })],
   });
   return signIn('foreignSupervisor');
 }

@@ -1,13 +1,13 @@
 import {
-  createAssignment,
-  createCan,
-  createCassette,
-  createCoin,
-  createContact,
-  createEquipment,
-  createLocation,
-  createRoute,
-  createUser,
+  buildAssignment,
+  buildCanLine,
+  buildCassetteLine,
+  buildCoinLine,
+  buildContact,
+  buildEquipment,
+  buildLocation,
+  buildRoute,
+  buildUser,
   getTimestamp,
   TODAY,
 } from './factories.js';
@@ -24,25 +24,25 @@ export const SAMPLE_SECRETS = {
 };
 
 const { alarmCode, contactName, ...contactDetails } = SAMPLE_SECRETS;
-const contact = createContact({ name: contactName, ...contactDetails });
+const contact = buildContact({ name: contactName, ...contactDetails });
 
 function createBatch() {
   return {
-    users: [createUser({ id: 'newUser' })],
-    routes: [createRoute()],
+    users: [buildUser({ id: 'newUser' })],
+    routes: [buildRoute()],
     locations: [
-      createLocation({
+      buildLocation({
         alarmCode,
         hours: { 1: { open: '09:00', close: '17:00' } },
       }),
     ],
-    equipment: [createEquipment()],
+    equipment: [buildEquipment()],
     contacts: [contact],
     assignments: [
-      createAssignment({
-        cashLoadLines: [createCassette(), createCan(), createCoin()],
+      buildAssignment({
+        cashLoadLines: [buildCassetteLine(), buildCanLine(), buildCoinLine()],
       }),
-      createAssignment({ id: 'secondStop', sequence: 2 }),
+      buildAssignment({ id: 'secondStop', sequence: 2 }),
     ],
   };
 }

@@ -2,7 +2,7 @@ import { createSession } from '../src/auth/sessions.js';
 import { createApiKey } from '../src/organizations/apiKeys.js';
 import { createOrganization } from '../src/organizations/organizations.js';
 import { createApiClient } from './apiClient.js';
-import { createLocation, createRoute, createUser, TODAY } from './factories.js';
+import { buildLocation, buildRoute, buildUser, TODAY } from './factories.js';
 
 async function getBody(responsePromise) {
   const { status, body } = await responsePromise;
@@ -69,9 +69,9 @@ export async function createTestOrganization(server, fields) {
     fields,
   );
   const users = {
-    collector: createUser(),
-    otherCollector: createUser({ id: 'otherCollector', name: 'Marcus Bell' }),
-    supervisor: createUser({
+    collector: buildUser(),
+    otherCollector: buildUser({ id: 'otherCollector', name: 'Marcus Bell' }),
+    supervisor: buildUser({
       id: 'supervisor',
       name: 'Sam Vega',
       role: 'supervisor',
@@ -79,8 +79,8 @@ export async function createTestOrganization(server, fields) {
   };
   await backOffice.putRecords({
     users: Object.values(users),
-    routes: [createRoute()],
-    locations: [createLocation()],
+    routes: [buildRoute()],
+    locations: [buildLocation()],
   });
 
   return {

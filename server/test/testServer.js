@@ -9,8 +9,6 @@ import { TEST_ENV } from './environment.js';
 import { getTimestamp } from './factories.js';
 import { createTestOrganization } from './testOrganization.js';
 
-export { TEST_ENV };
-
 function createFakeClock() {
   let epochMs = Date.parse(getTimestamp('10:00'));
   return {

@@ -4,7 +4,7 @@ import {
   MS_PER_MINUTE,
 } from '@dropline/domain';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
-import { isAnyOf, runTransaction } from '../db/database.js';
+import { matchAnyValue, runTransaction } from '../db/database.js';
 import { definePreparedQuery } from '../db/preparedQueries.js';
 import {
   organizations,
@@ -124,7 +124,9 @@ export async function revokeSession(db, accessToken) {
 export async function revokeUserSessions(db, { orgId, userIds }) {
   await db
     .delete(sessions)
-    .where(and(eq(sessions.orgId, orgId), isAnyOf(sessions.userId, userIds)));
+    .where(
+      and(eq(sessions.orgId, orgId), matchAnyValue(sessions.userId, userIds)),
+    );
 }
 
 const selectAccountByToken = definePreparedQuery('select_account', db =>

@@ -5,7 +5,10 @@ import {
 } from '../organizations/apiKeys.js';
 import { findOrganization } from '../organizations/organizations.js';
 import { nameSchema } from '../schemas/fields.js';
-import { createDatabaseAction, createOptionParser } from './helpers.js';
+import {
+  createDatabaseAction,
+  createOptionParser,
+} from './commanderAdapters.js';
 
 async function assertOrganizationExists(db, orgId) {
   if (!(await findOrganization(db, orgId))) {

@@ -1,7 +1,10 @@
 import { Command } from 'commander';
 import { migrateDatabase } from '../db/migrate.js';
 import { addApiKeyCommands } from './apiKeyCommands.js';
-import { createDatabaseAction, describeCommandError } from './helpers.js';
+import {
+  createDatabaseAction,
+  describeCommandError,
+} from './commanderAdapters.js';
 import { addOrganizationCommands } from './organizationCommands.js';
 import { addRoutingGraphCommands } from './routingGraphCommands.js';
 

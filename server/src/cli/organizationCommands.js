@@ -10,7 +10,10 @@ import {
   timeOfDaySchema,
   timeZoneSchema,
 } from '../schemas/fields.js';
-import { createDatabaseAction, createOptionParser } from './helpers.js';
+import {
+  createDatabaseAction,
+  createOptionParser,
+} from './commanderAdapters.js';
 
 const OPTIONS = [
   { flags: '--id <id>', description: 'organization id', schema: idSchema },

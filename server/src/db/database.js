@@ -77,18 +77,18 @@ export function runTransaction(db, callback, options) {
 }
 
 /** Like Drizzle's `inArray`, with one parameter however many values there are. */
-export function isAnyOf(column, values) {
+export function matchAnyValue(column, values) {
   return sql`${column} = any(${sql.param(values)})`;
 }
 
 /** The condition for one row of a table whose key is `(orgId, id)`. */
-export function hasKey(table, { orgId, id }) {
+export function matchKey(table, { orgId, id }) {
   return and(eq(table.orgId, orgId), eq(table.id, id));
 }
 
 /** The condition for several rows of a table whose key is `(orgId, id)`. */
-export function hasAnyKey(table, { orgId, ids }) {
-  return and(eq(table.orgId, orgId), isAnyOf(table.id, ids));
+export function matchAnyKey(table, { orgId, ids }) {
+  return and(eq(table.orgId, orgId), matchAnyValue(table.id, ids));
 }
 
 export async function hasRow(db, table, condition) {

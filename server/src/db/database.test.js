@@ -19,7 +19,7 @@ function terminateConnections(condition = 'true') {
     where datname = '${server.database.name}' and ${condition}`);
 }
 
-function allowConnections(isAllowed) {
+function setConnectionsAllowed(isAllowed) {
   return runAdminStatement(
     `alter database ${server.database.name} allow_connections ${isAllowed}`,
   );
@@ -27,8 +27,8 @@ function allowConnections(isAllowed) {
 
 /** Makes this file's database behave as it does during a restart. */
 async function startOutage() {
-  onTestFinished(() => allowConnections(true));
-  await allowConnections(false);
+  onTestFinished(() => setConnectionsAllowed(true));
+  await setConnectionsAllowed(false);
   await terminateConnections();
 }
 
@@ -62,7 +62,7 @@ it('resumes after an outage', async () => {
   await startOutage();
   await startBreak();
 
-  await allowConnections(true);
+  await setConnectionsAllowed(true);
 
   expect((await startBreak()).status).toBe(201);
 });

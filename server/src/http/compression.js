@@ -4,7 +4,7 @@ import { accepts } from 'hono/accepts';
 
 const gzipAsync = promisify(gzip);
 
-function acceptsGzip(c) {
+function isGzipAccepted(c) {
   const encoding = accepts(c, {
     header: 'Accept-Encoding',
     supports: ['gzip'],
@@ -20,7 +20,7 @@ function acceptsGzip(c) {
 export async function sendCompressedJson(c, json) {
   c.header('Content-Type', 'application/json');
   c.header('Vary', 'Accept-Encoding');
-  if (!acceptsGzip(c)) {
+  if (!isGzipAccepted(c)) {
     return c.body(json);
   }
   const compressedJson = await gzipAsync(json, {

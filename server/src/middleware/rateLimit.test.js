@@ -6,15 +6,15 @@ import { useTestServer } from '../../test/testServer.js';
 const server = useTestServer();
 
 describe('RATE_LIMIT_PER_CALLER', () => {
-  function sync(app, { accessToken }) {
+  function getSnapshot(app, { accessToken }) {
     return createApiClient(app, accessToken).get(`/sync?date=${TODAY}`);
   }
 
   it('answers a user over the limit with 429 and Retry-After', async () => {
     const app = server.createApp({ RATE_LIMIT_PER_CALLER: '1' });
-    await sync(app, server.collector);
+    await getSnapshot(app, server.collector);
 
-    const { status, headers } = await sync(app, server.collector);
+    const { status, headers } = await getSnapshot(app, server.collector);
 
     expect(status).toBe(429);
     expect(headers.get('Retry-After')).toMatch(/^[1-9]\d?$/);
@@ -22,9 +22,9 @@ describe('RATE_LIMIT_PER_CALLER', () => {
 
   it('counts each user separately', async () => {
     const app = server.createApp({ RATE_LIMIT_PER_CALLER: '1' });
-    await sync(app, server.collector);
+    await getSnapshot(app, server.collector);
 
-    expect((await sync(app, server.supervisor)).status).toBe(200);
+    expect((await getSnapshot(app, server.supervisor)).status).toBe(200);
   });
 });
 
@@ -57,15 +57,15 @@ describe('RATE_LIMIT_PER_ADDRESS', () => {
           TRUSTED_PROXY_COUNT: proxyCount,
         }),
       );
-      const refresh = header =>
+      const postRefresh = header =>
         client.post(
           '/auth/refresh',
           { refreshToken: 'unknown' },
           { 'X-Forwarded-For': header },
         );
-      await refresh(firstHeader);
+      await postRefresh(firstHeader);
 
-      expect((await refresh(secondHeader)).status).toBe(expectedStatus);
+      expect((await postRefresh(secondHeader)).status).toBe(expectedStatus);
     },
   );
 });

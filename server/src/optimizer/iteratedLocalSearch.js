@@ -8,7 +8,7 @@ const ACCEPTANCE_RATIO = 0.02;
 /** With tight deadlines, many runs can agree on a route that is not the best. */
 const TIGHT_DEADLINE_AGREEMENT_FACTOR = 8;
 
-/** Perturbs and improves one random route until that stops paying. */
+/** Perturbs and improves one random route until `search.maxFailureCount` descents in a row fail. */
 function runFromRandomRoute(problem, improver, random, search) {
   let current = shuffleRoute(createInitialRoute(problem), random);
   let best = { route: current, score: Infinity };

@@ -14,7 +14,7 @@ function findLegs(points) {
   );
 }
 
-function createStop(assignmentId, lat, fields) {
+function buildStop(assignmentId, lat, fields) {
   return {
     assignmentId,
     lat,
@@ -25,11 +25,11 @@ function createStop(assignmentId, lat, fields) {
   };
 }
 
-function createDailyHours(open, close) {
+function buildDailyHours(open, close) {
   return { hours: { ...Array(7).fill({ open, close }) } };
 }
 
-function plan(stops, fields) {
+function planStops(stops, fields) {
   const request = {
     stops,
     startPosition: { lat: 0 },
@@ -50,23 +50,23 @@ function getClosedIds({ stops }) {
 
 describe('without opening hours', () => {
   const stops = [
-    createStop('far', 30),
-    createStop('near', 10),
-    createStop('middle', 20),
+    buildStop('far', 30),
+    buildStop('near', 10),
+    buildStop('middle', 20),
   ];
 
   it('starts from the start position', async () => {
-    expect(getOrder(await plan(stops))).toEqual(['near', 'middle', 'far']);
+    expect(getOrder(await planStops(stops))).toEqual(['near', 'middle', 'far']);
   });
 
   it('keeps the first stop first without a start position', async () => {
-    const result = await plan(stops, { startPosition: undefined });
+    const result = await planStops(stops, { startPosition: undefined });
 
     expect(getOrder(result)).toEqual(['far', 'middle', 'near']);
   });
 
   it('adds driving and service up to each arrival', async () => {
-    const result = await plan(stops);
+    const result = await planStops(stops);
 
     expect(result.stops.map(stop => stop.arrivalTime)).toEqual(
       ['10:10', '10:35', '11:00'].map(time => getTimestamp(time)),
@@ -74,7 +74,7 @@ describe('without opening hours', () => {
   });
 
   it('totals both orders', async () => {
-    expect(await plan(stops)).toMatchObject({
+    expect(await planStops(stops)).toMatchObject({
       totals: {
         distanceMeters: 30_000,
         drivingDurationSeconds: 1800,
@@ -89,19 +89,21 @@ describe('without opening hours', () => {
   });
 
   it('flags no stop as closed', async () => {
-    expect(getClosedIds(await plan(stops))).toEqual([]);
+    expect(getClosedIds(await planStops(stops))).toEqual([]);
   });
 
   it('keeps the current order of stops at one address', async () => {
-    const result = await plan(['c', 'a', 'b'].map(id => createStop(id, 10)));
+    const result = await planStops(
+      ['c', 'a', 'b'].map(id => buildStop(id, 10)),
+    );
 
     expect(getOrder(result)).toEqual(['c', 'a', 'b']);
   });
 
   it('is an estimate when one leg is', async () => {
-    const result = await plan([
+    const result = await planStops([
       ...stops,
-      createStop('island', 40, { isUnroutable: true }),
+      buildStop('island', 40, { isUnroutable: true }),
     ]);
 
     expect(result.isEstimate).toBe(true);
@@ -109,30 +111,30 @@ describe('without opening hours', () => {
 });
 
 describe('following opening hours', () => {
-  const near = createStop('near', 10);
+  const near = buildStop('near', 10);
 
   it('drives farther to arrive before closing', async () => {
-    const result = await plan([
+    const result = await planStops([
       near,
-      createStop('far', 30, createDailyHours('06:00', '10:40')),
+      buildStop('far', 30, buildDailyHours('06:00', '10:40')),
     ]);
 
     expect(getOrder(result)).toEqual(['far', 'near']);
   });
 
   it('drives farther to avoid a long wait', async () => {
-    const result = await plan([
-      createStop('near', 10, createDailyHours('12:00', '22:00')),
-      createStop('far', 30),
+    const result = await planStops([
+      buildStop('near', 10, buildDailyHours('12:00', '22:00')),
+      buildStop('far', 30),
     ]);
 
     expect(getOrder(result)).toEqual(['far', 'near']);
   });
 
   it('waits when that costs less than the detour', async () => {
-    const result = await plan([
-      createStop('far', 30),
-      createStop('near', 10, createDailyHours('10:32', '22:00')),
+    const result = await planStops([
+      buildStop('far', 30),
+      buildStop('near', 10, buildDailyHours('10:32', '22:00')),
     ]);
 
     expect(result.stops[0]).toEqual({
@@ -144,37 +146,37 @@ describe('following opening hours', () => {
 
   it('counts the wait at a fixed first stop toward later arrivals', async () => {
     const stops = [
-      createStop('first', 0, createDailyHours('12:00', '22:00')),
+      buildStop('first', 0, buildDailyHours('12:00', '22:00')),
       near,
-      createStop('far', 30, createDailyHours('06:00', '12:50')),
+      buildStop('far', 30, buildDailyHours('06:00', '12:50')),
     ];
 
-    const result = await plan(stops, { startPosition: undefined });
+    const result = await planStops(stops, { startPosition: undefined });
 
     expect(getOrder(result)).toEqual(['first', 'far', 'near']);
   });
 
   it('flags only the stop that cannot be reached in time', async () => {
-    const result = await plan([
+    const result = await planStops([
       near,
-      createStop('far', 30, createDailyHours('06:00', '10:20')),
+      buildStop('far', 30, buildDailyHours('06:00', '10:20')),
     ]);
 
     expect(getClosedIds(result)).toEqual(['far']);
   });
 
   it('flags an arrival at the closing time', async () => {
-    const result = await plan([
+    const result = await planStops([
       near,
-      createStop('far', 30, createDailyHours('06:00', '10:30')),
+      buildStop('far', 30, buildDailyHours('06:00', '10:30')),
     ]);
 
     expect(getClosedIds(result)).toEqual(['far']);
   });
 
   it('flags a stop that is closed for the day, without a detour for it', async () => {
-    const result = await plan([
-      createStop('far', 30, { hours: { 2: null } }),
+    const result = await planStops([
+      buildStop('far', 30, { hours: { 2: null } }),
       near,
     ]);
 
@@ -187,7 +189,7 @@ describe('following opening hours', () => {
   it("uses the previous day's interval after midnight", async () => {
     const hours = { 2: { open: '11:00', close: '02:00' }, 3: null };
 
-    const result = await plan([near, createStop('far', 30, { hours })], {
+    const result = await planStops([near, buildStop('far', 30, { hours })], {
       departureTime: getTimestamp('01:20', TOMORROW),
     });
 
@@ -195,8 +197,8 @@ describe('following opening hours', () => {
   });
 
   it('does not close a 24-hour location at midnight', async () => {
-    const result = await plan(
-      [near, createStop('far', 30, createDailyHours('00:00', '00:00'))],
+    const result = await planStops(
+      [near, buildStop('far', 30, buildDailyHours('00:00', '00:00'))],
       {
         departureTime: getTimestamp('23:50'),
       },
@@ -207,18 +209,18 @@ describe('following opening hours', () => {
 
   it("reads the hours in the location's time zone", async () => {
     const fields = {
-      ...createDailyHours('10:00', '22:00'),
+      ...buildDailyHours('10:00', '22:00'),
       timeZone: 'America/Denver',
     };
 
-    const result = await plan([near, createStop('far', 30, fields)]);
+    const result = await planStops([near, buildStop('far', 30, fields)]);
 
     expect(result.stops[1].arrivalTime).toBe(getTimestamp('11:00'));
   });
 
   it('waits for the opening across a change to daylight saving time', async () => {
-    const result = await plan(
-      [near, createStop('far', 30, createDailyHours('06:00', '22:00'))],
+    const result = await planStops(
+      [near, buildStop('far', 30, buildDailyHours('06:00', '22:00'))],
       {
         departureTime: '2027-03-14T07:00:00.000Z',
       },
@@ -230,12 +232,12 @@ describe('following opening hours', () => {
 
 describe('ignoring opening hours', () => {
   const stops = [
-    createStop('far', 30),
-    createStop('near', 10, createDailyHours('12:00', '22:00')),
+    buildStop('far', 30),
+    buildStop('near', 10, buildDailyHours('12:00', '22:00')),
   ];
 
   it('minimizes driving and never waits', async () => {
-    const result = await plan(stops, { shouldUseTimeWindows: false });
+    const result = await planStops(stops, { shouldUseTimeWindows: false });
 
     expect(result.stops[0]).toMatchObject({
       assignmentId: 'near',
@@ -244,7 +246,7 @@ describe('ignoring opening hours', () => {
   });
 
   it('still flags a stop that is closed on arrival', async () => {
-    const result = await plan(stops, { shouldUseTimeWindows: false });
+    const result = await planStops(stops, { shouldUseTimeWindows: false });
 
     expect(getClosedIds(result)).toEqual(['near']);
   });

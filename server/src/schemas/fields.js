@@ -74,7 +74,7 @@ export function defineInteger(min, max) {
   );
 }
 
-/** Stops at the first invalid item, so a huge invalid array is cheap to refuse. */
+/** Stops at the first invalid item, so a huge invalid array is cheap to reject. */
 export function defineArray(itemSchema, maxLength) {
   return v.config(
     v.pipe(

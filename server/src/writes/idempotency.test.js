@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { beforeEach, expect, it, onTestFinished } from 'vitest';
 import {
-  createAssignment,
-  createContact,
+  buildAssignment,
+  buildContact,
   getTimestamp,
 } from '../../test/factories.js';
 import { useTestServer } from '../../test/testServer.js';
@@ -17,7 +17,7 @@ function skipStop(client = server.collector) {
 }
 
 beforeEach(() =>
-  server.backOffice.putRecords({ assignments: [createAssignment()] }),
+  server.backOffice.putRecords({ assignments: [buildAssignment()] }),
 );
 
 it('returns the first result for a repeat', async () => {
@@ -57,7 +57,7 @@ it('records a repeated rejection once', async () => {
 });
 
 it('repeats a response that has no body', async () => {
-  await server.collector.post('/contacts', createContact());
+  await server.collector.post('/contacts', buildContact());
   await server.collector.delete('/contacts/contact', KEY);
 
   expect(await server.collector.delete('/contacts/contact', KEY)).toMatchObject(

@@ -48,14 +48,14 @@ async function sendBatches(run, { apiKey, collectors, today }) {
 /** Follows the cursor until a page that was requested after the uploads is empty. */
 async function followEvents(run, { apiKey }) {
   let cursor = '';
-  let isCaughtUp = false;
-  while (!isCaughtUp) {
-    const wasUploading = run.isUploading;
+  let isAtEndOfFeed = false;
+  while (!isAtEndOfFeed) {
+    const isUploadingAtRequest = run.isUploading;
     const path = `/backoffice/events?limit=1000&cursor=${cursor}`;
     const { body } = await sendUntilAnswered(run, { path, token: apiKey }, 0);
     run.followedEvents.push(...body.events);
     cursor = body.nextCursor;
-    isCaughtUp = !wasUploading && body.events.length === 0;
+    isAtEndOfFeed = !isUploadingAtRequest && body.events.length === 0;
     await sleep(RETRY_DELAY_MS);
   }
 }

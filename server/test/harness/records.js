@@ -9,7 +9,7 @@ export function createRange(length) {
   return Array.from({ length }, (_, index) => index);
 }
 
-/** Repeatable text that compresses badly, so that gzip sizes are not flattered. */
+/** Repeatable text that compresses badly, so that gzip sizes are not understated. */
 function generateText(seed, length) {
   return createHash('shake256', { outputLength: length })
     .update(seed)
@@ -18,7 +18,7 @@ function generateText(seed, length) {
 }
 
 function createLocation(id, routeId, index) {
-  return factories.createLocation({
+  return factories.buildLocation({
     id,
     routeId,
     name: `Tavern ${generateText(`${id} name`, 10)}`,
@@ -35,7 +35,7 @@ function createLocation(id, routeId, index) {
 
 function createMachines({ id: locationId }) {
   return createRange(3).map(index =>
-    factories.createEquipment({
+    factories.buildEquipment({
       id: `${locationId}-machine-${index}`,
       locationId,
       name: `Terminal ${index + 1}`,
@@ -48,7 +48,7 @@ function createMachines({ id: locationId }) {
 
 function createContacts({ id: locationId }) {
   return createRange(2).map(index =>
-    factories.createContact({
+    factories.buildContact({
       id: `${locationId}-contact-${index}`,
       locationId,
       name: generateText(`${locationId} contact ${index}`, 14),
@@ -60,7 +60,7 @@ function createContacts({ id: locationId }) {
 export function createCollectorAssignments(collectorId, date) {
   return createRange(STOPS_PER_COLLECTOR).map(index => {
     const id = `${date}-${collectorId}-${index}`;
-    return factories.createAssignment({
+    return factories.buildAssignment({
       id,
       date,
       collectorId,
@@ -69,9 +69,9 @@ export function createCollectorAssignments(collectorId, date) {
       sequence: index + 1,
       instructions: `Refill the kiosk. ${generateText(id, 30)}`,
       cashLoadLines: [
-        factories.createCassette({ id: `${id}-1`, quantity: 100 + index }),
-        factories.createCan({ id: `${id}-2` }),
-        factories.createCoin({ id: `${id}-3` }),
+        factories.buildCassetteLine({ id: `${id}-1`, quantity: 100 + index }),
+        factories.buildCanLine({ id: `${id}-2` }),
+        factories.buildCoinLine({ id: `${id}-3` }),
       ],
     });
   });
@@ -84,8 +84,8 @@ export function createCollectorBatch(collectorId, date) {
     createLocation(locationId, routeId, index),
   );
   return {
-    users: [factories.createUser({ id: collectorId })],
-    routes: [factories.createRoute({ id: assignments[0].routeId })],
+    users: [factories.buildUser({ id: collectorId })],
+    routes: [factories.buildRoute({ id: assignments[0].routeId })],
     locations,
     equipment: locations.flatMap(createMachines),
     contacts: locations.flatMap(createContacts),

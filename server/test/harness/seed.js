@@ -7,7 +7,7 @@ import { migrateDatabase } from '../../src/db/migrate.js';
 import { createLogger } from '../../src/logger.js';
 import { createApiKey } from '../../src/organizations/apiKeys.js';
 import { createOrganization } from '../../src/organizations/organizations.js';
-import { createUser } from '../factories.js';
+import { buildUser } from '../factories.js';
 import { sendRequestOrThrow } from './httpClient.js';
 import { createCollectorBatch, createRange } from './records.js';
 import { createBatchRequest } from './requests.js';
@@ -86,7 +86,7 @@ export async function seedDatabase(
     createCollectorBatch(`collector-${index}`, today),
   );
   await importBatches(databaseUrl, apiKey, [
-    { users: [createUser({ id: 'supervisor', role: 'supervisor' })] },
+    { users: [buildUser({ id: 'supervisor', role: 'supervisor' })] },
     ...batches,
   ]);
   await insertHistory(db, today, historyDayCount);

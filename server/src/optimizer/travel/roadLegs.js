@@ -4,7 +4,7 @@ import { readGraphConfig } from './routingGraph.js';
 const COSTING = 'auto';
 /** Valhalla's default would move a stop outside the graph by up to 35 km. */
 const MAX_ROAD_DISTANCE_METERS = 1000;
-/** Valhalla refuses a matrix that has two points more than 400 km apart. */
+/** Valhalla rejects a matrix that has two points more than 400 km apart. */
 const MAX_RADIUS_METERS = 195_000;
 
 export async function loadValhallaActor(graphDirectory) {

@@ -3,7 +3,7 @@ import { findRoadLegs } from './roadLegs.js';
 
 const LEG = { distanceMeters: 1500, durationSeconds: 60, isEstimate: false };
 
-/** Stands in for a graph larger than the test extract, with roads everywhere. */
+/** Simulates a graph larger than the test extract, with roads everywhere. */
 function createFakeActor(getDuration = () => 60) {
   return {
     locate: async ({ locations }) => locations.map(() => ({ edges: [{}] })),

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { createApiClient } from '../../../test/apiClient.js';
-import { createAssignment, createLocation } from '../../../test/factories.js';
+import { buildAssignment, buildLocation } from '../../../test/factories.js';
 import { useTestServer } from '../../../test/testServer.js';
 import { estimateLeg } from './estimateLeg.js';
 import { createLegFinder } from './legFinder.js';
@@ -40,9 +40,9 @@ describe.skipIf(!GEO_DATA_DIRECTORY)('with a routing graph', () => {
     const ids = points.map((_, index) => `stop-${index}`);
     await server.backOffice.putRecords({
       locations: points.map(({ lat, lng }, index) =>
-        createLocation({ id: ids[index], lat, lng }),
+        buildLocation({ id: ids[index], lat, lng }),
       ),
-      assignments: ids.map(id => createAssignment({ id, locationId: id })),
+      assignments: ids.map(id => buildAssignment({ id, locationId: id })),
     });
     const app = server.createApp({ ROUTING_GRAPH_DIRECTORY: graphDirectory });
     const client = createApiClient(app, server.collector.accessToken);
@@ -123,7 +123,7 @@ describe.skipIf(!GEO_DATA_DIRECTORY)('with a routing graph', () => {
     expect(stops).toHaveLength(VENUE_COUNT + 1);
   });
 
-  it('refuses to build over an existing graph', async () => {
+  it('rejects a build over an existing graph', async () => {
     await expect(
       buildRoutingGraph({ extractPath, outputDirectory: graphDirectory }),
     ).rejects.toThrow('build into a new directory');

@@ -1,7 +1,7 @@
 import { resolveClientTimestamp } from '@dropline/domain';
 import { Hono } from 'hono';
 import * as v from 'valibot';
-import { hasKey, hasRow } from '../../db/database.js';
+import { matchKey, hasRow } from '../../db/database.js';
 import { accessLogs, locations } from '../../db/schema/index.js';
 import { describeOperation } from '../../http/openapi.js';
 import { validateJson } from '../../middleware/validate.js';
@@ -27,7 +27,11 @@ async function createAccessLog(
   { orgId, actor, now },
 ) {
   if (
-    !(await hasRow(tx, locations, hasKey(locations, { orgId, id: locationId })))
+    !(await hasRow(
+      tx,
+      locations,
+      matchKey(locations, { orgId, id: locationId }),
+    ))
   ) {
     return { errorCode: 'not_found' };
   }

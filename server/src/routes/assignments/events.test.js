@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
-  createAssignment,
-  createCoin,
+  buildAssignment,
+  buildCoinLine,
   getTimestamp,
 } from '../../../test/factories.js';
 import { useTestServer } from '../../../test/testServer.js';
@@ -21,7 +21,7 @@ function patchStop(update, client = server.collector) {
 
 beforeEach(() =>
   server.backOffice.putRecords({
-    assignments: [createAssignment({ cashLoadLines: [createCoin()] })],
+    assignments: [buildAssignment({ cashLoadLines: [buildCoinLine()] })],
   }),
 );
 

@@ -1,6 +1,6 @@
 import { getDoneLineIds } from '@dropline/domain';
 import { and, eq, getTableColumns, max, ne, sql } from 'drizzle-orm';
-import { hasAnyKey, hasKey, isAnyOf } from '../../db/database.js';
+import { matchAnyKey, matchKey, matchAnyValue } from '../../db/database.js';
 import {
   createPlaceholders,
   definePreparedQuery,
@@ -28,7 +28,10 @@ const selectLines = definePreparedQuery('select_cash_load_lines', tx =>
     .where(
       and(
         eq(lineOrgId, sql.placeholder('orgId')),
-        isAnyOf(cashLoadLines.assignmentId, sql.placeholder('assignmentIds')),
+        matchAnyValue(
+          cashLoadLines.assignmentId,
+          sql.placeholder('assignmentIds'),
+        ),
       ),
     )
     .orderBy(lineIndex),
@@ -58,10 +61,10 @@ function buildLockQuery(tx, condition) {
 }
 
 const lockAssignmentRow = definePreparedQuery('lock_assignment', tx =>
-  buildLockQuery(tx, hasKey(assignments, KEY_PLACEHOLDERS)),
+  buildLockQuery(tx, matchKey(assignments, KEY_PLACEHOLDERS)),
 );
 
-function isInCollectorDay({ orgId, collectorId, date }) {
+function matchCollectorDay({ orgId, collectorId, date }) {
   return and(
     eq(assignmentOrgId, orgId),
     eq(assignments.date, date),
@@ -78,7 +81,7 @@ export async function lockAssignment(tx, key) {
 
 /** Locks and returns the assignments of `{ orgId, collectorId, date }`. */
 export async function lockCollectorDay(tx, day) {
-  const rows = await buildLockQuery(tx, isInCollectorDay(day));
+  const rows = await buildLockQuery(tx, matchCollectorDay(day));
   return attachCashLoadLines(tx, day.orgId, rows);
 }
 
@@ -95,7 +98,7 @@ export async function getNextSequence(tx, day) {
   const [{ lastSequence }] = await tx
     .select({ lastSequence: max(assignments.sequence) })
     .from(assignments)
-    .where(isInCollectorDay(day));
+    .where(matchCollectorDay(day));
   return (lastSequence ?? 0) + 1;
 }
 
@@ -128,11 +131,14 @@ const updateCrewFields = definePreparedQuery('update_assignment', tx =>
         'updatedBy',
       ),
     )
-    .where(hasKey(assignments, KEY_PLACEHOLDERS)),
+    .where(matchKey(assignments, KEY_PLACEHOLDERS)),
 );
 
 const updateDoneFlags = definePreparedQuery('update_done_flags', tx => {
-  const isDone = isAnyOf(cashLoadLines.id, sql.placeholder('doneLineIds'));
+  const isDone = matchAnyValue(
+    cashLoadLines.id,
+    sql.placeholder('doneLineIds'),
+  );
   return tx
     .update(cashLoadLines)
     .set({ done: isDone })
@@ -162,5 +168,5 @@ export async function saveSequences(tx, { orgId, ids }) {
     .set({
       sequence: sql`array_position(${sql.param(ids)}::text[], ${assignments.id})`,
     })
-    .where(hasAnyKey(assignments, { orgId, ids }));
+    .where(matchAnyKey(assignments, { orgId, ids }));
 }

@@ -1,14 +1,10 @@
 import { beforeEach, expect, it } from 'vitest';
-import {
-  createAssignments,
-  TODAY,
-  YESTERDAY,
-} from '../../../test/factories.js';
+import { buildAssignments, TODAY, YESTERDAY } from '../../../test/factories.js';
 import { useTestServer } from '../../../test/testServer.js';
 
 const server = useTestServer();
 
-function reorder(assignmentIds, fields) {
+function postReorder(assignmentIds, fields) {
   return server.collector.post('/assignments/reorder', {
     date: TODAY,
     collectorId: 'collector',
@@ -23,11 +19,11 @@ async function getStoredOrder() {
 }
 
 beforeEach(() =>
-  server.backOffice.putRecords({ assignments: createAssignments(3) }),
+  server.backOffice.putRecords({ assignments: buildAssignments(3) }),
 );
 
 it('numbers the day from 1 in the new order', async () => {
-  await reorder(['stop-3', 'stop-1', 'stop-2']);
+  await postReorder(['stop-3', 'stop-1', 'stop-2']);
 
   expect(await getStoredOrder()).toEqual(['1:stop-3', '2:stop-1', '3:stop-2']);
 });
@@ -37,13 +33,13 @@ it('keeps the index of a stop that is not pending', async () => {
     status: 'in_progress',
   });
 
-  await reorder(['stop-2', 'stop-3', 'stop-1']);
+  await postReorder(['stop-2', 'stop-3', 'stop-1']);
 
   expect(await getStoredOrder()).toEqual(['1:stop-3', '2:stop-2', '3:stop-1']);
 });
 
 it("returns the collector's whole day", async () => {
-  const { body } = await reorder(['stop-3', 'unknown']);
+  const { body } = await postReorder(['stop-3', 'unknown']);
 
   expect(body.assignments).toEqual(await server.backOffice.getAssignments());
 });
@@ -52,7 +48,7 @@ it('does not advance updatedAt', async () => {
   const { updatedAt } = await server.backOffice.getAssignment('stop-3');
   server.clock.advance(1000);
 
-  await reorder(['stop-3']);
+  await postReorder(['stop-3']);
 
   expect(await server.backOffice.getAssignment('stop-3')).toMatchObject({
     updatedAt,
@@ -61,7 +57,7 @@ it('does not advance updatedAt', async () => {
 });
 
 it('records the new order as an event', async () => {
-  await reorder(['stop-2']);
+  await postReorder(['stop-2']);
 
   expect(await server.backOffice.getEvents()).toMatchObject([
     {
@@ -76,7 +72,7 @@ it('records the new order as an event', async () => {
 });
 
 it("rejects a collector's reorder of a past date", async () => {
-  expect((await reorder([], { date: YESTERDAY })).body.code).toBe(
+  expect((await postReorder([], { date: YESTERDAY })).body.code).toBe(
     'date_read_only',
   );
 });

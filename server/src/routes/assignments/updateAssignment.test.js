@@ -1,10 +1,10 @@
 import { CASH_LOAD_CHANGED_NOTE } from '@dropline/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
-  createAssignment,
-  createAssignments,
-  createCassette,
-  createCoin,
+  buildAssignment,
+  buildAssignments,
+  buildCassetteLine,
+  buildCoinLine,
   getTimestamp,
   TODAY,
   YESTERDAY,
@@ -24,8 +24,8 @@ const server = useTestServer();
 function putStop(fields) {
   return server.backOffice.putRecords({
     assignments: [
-      createAssignment({
-        cashLoadLines: [createCassette(), createCoin()],
+      buildAssignment({
+        cashLoadLines: [buildCassetteLine(), buildCoinLine()],
         ...fields,
       }),
     ],
@@ -83,7 +83,7 @@ describe('status', () => {
   });
 
   it('rejects a second stop in progress', async () => {
-    await server.backOffice.putRecords({ assignments: createAssignments(1) });
+    await server.backOffice.putRecords({ assignments: buildAssignments(1) });
     await server.collector.patch('/assignments/stop-1', START);
 
     expect((await patchStop(START)).body).toMatchObject({
@@ -93,7 +93,7 @@ describe('status', () => {
   });
 
   it('completes a pending stop with startedAt while another is in progress', async () => {
-    await server.backOffice.putRecords({ assignments: createAssignments(1) });
+    await server.backOffice.putRecords({ assignments: buildAssignments(1) });
     await server.collector.patch('/assignments/stop-1', START);
 
     expect((await patchStop(COMPLETE)).body.status).toBe('completed');
@@ -123,7 +123,7 @@ describe('status', () => {
     'reaches the id "%s" when it is percent-encoded',
     async id => {
       await server.backOffice.putRecords({
-        assignments: [createAssignment({ id })],
+        assignments: [buildAssignment({ id })],
       });
 
       const { body } = await server.collector.patch(
@@ -164,7 +164,7 @@ describe('dates', () => {
       dayStartTime: '04:00',
     });
     await backOffice.putRecords({
-      assignments: [createAssignment({ date: YESTERDAY })],
+      assignments: [buildAssignment({ date: YESTERDAY })],
     });
 
     const response = await patchStop(
@@ -198,7 +198,7 @@ describe('conflicts', () => {
   it('accepts an offline completion after the back office has changed the load', async () => {
     await patchStop({ ...START, updatedAt: getTimestamp('09:00') });
     await putStop({
-      cashLoadLines: [createCassette({ quantity: 150 }), createCoin()],
+      cashLoadLines: [buildCassetteLine({ quantity: 150 }), buildCoinLine()],
     });
 
     const { body } = await patchStop({
@@ -217,7 +217,7 @@ describe('conflicts', () => {
 describe('reassignment', () => {
   it("puts the stop at the end of the new collector's day", async () => {
     await server.backOffice.putRecords({
-      assignments: createAssignments(2, { collectorId: 'otherCollector' }),
+      assignments: buildAssignments(2, { collectorId: 'otherCollector' }),
     });
 
     await patchStop({ collectorId: 'otherCollector' }, server.supervisor);

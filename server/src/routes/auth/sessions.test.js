@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { MS_PER_MINUTE } from '@dropline/domain';
 import { describe, expect, it } from 'vitest';
 import { createApiClient } from '../../../test/apiClient.js';
-import { createAssignment, TODAY } from '../../../test/factories.js';
+import { buildAssignment, TODAY } from '../../../test/factories.js';
 import { dumpDatabase, useTestServer } from '../../../test/testServer.js';
 import { MS_PER_DAY } from '../../utils/time.js';
 
 const server = useTestServer();
 
-function refresh({ refreshToken }) {
+function postRefresh({ refreshToken }) {
   return server.anonymous.post('/auth/refresh', { refreshToken });
 }
 
@@ -34,7 +34,7 @@ describe('access token', () => {
   });
 
   it('follows a role change from the next request', async () => {
-    await server.backOffice.putRecords({ assignments: [createAssignment()] });
+    await server.backOffice.putRecords({ assignments: [buildAssignment()] });
     await server.updateUser('supervisor', { role: 'collector' });
 
     expect((await server.supervisor.sync()).assignments).toEqual([]);
@@ -58,41 +58,41 @@ describe('POST /auth/refresh', () => {
   it('returns a valid access token', async () => {
     server.clock.advance(20 * MS_PER_MINUTE);
 
-    const { body } = await refresh(server.collector);
+    const { body } = await postRefresh(server.collector);
 
     expect(await getSyncStatus(body)).toBe(200);
   });
 
   it('accepts the same token again after a lost response', async () => {
-    await refresh(server.collector);
+    await postRefresh(server.collector);
 
-    expect((await refresh(server.collector)).status).toBe(200);
+    expect((await postRefresh(server.collector)).status).toBe(200);
   });
 
   it('accepts the successor from a response that arrived late', async () => {
-    const lateResponse = await refresh(server.collector);
-    await refresh(server.collector);
+    const lateResponse = await postRefresh(server.collector);
+    await postRefresh(server.collector);
 
-    expect((await refresh(lateResponse.body)).status).toBe(200);
+    expect((await postRefresh(lateResponse.body)).status).toBe(200);
   });
 
   it('revokes the session when a token is reused after its successor', async () => {
-    const second = await refresh(server.collector);
-    const third = await refresh(second.body);
+    const second = await postRefresh(server.collector);
+    const third = await postRefresh(second.body);
 
-    expect((await refresh(server.collector)).status).toBe(401);
-    expect((await refresh(third.body)).status).toBe(401);
+    expect((await postRefresh(server.collector)).status).toBe(401);
+    expect((await postRefresh(third.body)).status).toBe(401);
     expect(await getSyncStatus(third.body)).toBe(401);
   });
 
   it('accepts only one of two successors that are presented at once', async () => {
     const successors = [
-      await refresh(server.collector),
-      await refresh(server.collector),
+      await postRefresh(server.collector),
+      await postRefresh(server.collector),
     ];
 
     const responses = await Promise.all(
-      successors.map(({ body }) => refresh(body)),
+      successors.map(({ body }) => postRefresh(body)),
     );
 
     expect(responses.map(response => response.status).sort()).toEqual([
@@ -103,23 +103,23 @@ describe('POST /auth/refresh', () => {
   it('rejects a token after 30 idle days', async () => {
     server.clock.advance(30 * MS_PER_DAY);
 
-    expect((await refresh(server.collector)).body.code).toBe(
+    expect((await postRefresh(server.collector)).body.code).toBe(
       'invalid_refresh_token',
     );
   });
 
   it('keeps a session that is in use beyond 30 days', async () => {
     server.clock.advance(29 * MS_PER_DAY);
-    const { body } = await refresh(server.collector);
+    const { body } = await postRefresh(server.collector);
     server.clock.advance(29 * MS_PER_DAY);
 
-    expect((await refresh(body)).status).toBe(200);
+    expect((await postRefresh(body)).status).toBe(200);
   });
 
-  it('refuses a deactivated user with 403', async () => {
+  it('rejects a deactivated user with 403', async () => {
     await server.updateUser('collector', { active: false });
 
-    expect(await refresh(server.collector)).toMatchObject({
+    expect(await postRefresh(server.collector)).toMatchObject({
       status: 403,
       body: { code: 'account_not_authorized' },
     });
@@ -131,7 +131,7 @@ describe('DELETE /auth/session', () => {
     await server.collector.delete('/auth/session');
 
     expect(await getSyncStatus(server.collector)).toBe(401);
-    expect((await refresh(server.collector)).status).toBe(401);
+    expect((await postRefresh(server.collector)).status).toBe(401);
   });
 
   it('takes an expired access token', async () => {
@@ -139,7 +139,7 @@ describe('DELETE /auth/session', () => {
 
     await server.collector.delete('/auth/session');
 
-    expect((await refresh(server.collector)).status).toBe(401);
+    expect((await postRefresh(server.collector)).status).toBe(401);
   });
 
   it("leaves the user's other sessions valid", async () => {

@@ -85,7 +85,7 @@ describe('GET /auth/callback', () => {
     );
   });
 
-  it('returns to the app with an error when the provider refuses', async () => {
+  it('returns to the app with an error when the provider denies access', async () => {
     const { appUrl } = await signInWithBrowser(client, '');
 
     expect(appUrl.href).toBe(
@@ -153,7 +153,7 @@ describe('POST /auth/session', () => {
     ['is inactive', { active: false }],
     ['has another role', { role: 'other' }],
     ['has another subject', { ssoSubject: randomUUID() }],
-  ])('refuses an account that %s', async (_, changes) => {
+  ])('rejects an account that %s', async (_, changes) => {
     await server.updateUser('collector', changes);
 
     expect(await signIn(login)).toMatchObject({
@@ -229,7 +229,7 @@ describe('OIDC_SUBJECT_CLAIM', () => {
     ).toBe(200);
   });
 
-  it('refuses an email that is not verified', async () => {
+  it('rejects an email that is not verified', async () => {
     await server.updateUser('collector', {
       ssoSubject: 'unverified@example.com',
     });

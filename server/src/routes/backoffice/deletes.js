@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { hasKey } from '../../db/database.js';
+import { matchKey } from '../../db/database.js';
 import { assignments, contacts, equipment } from '../../db/schema/index.js';
 import { ApiError } from '../../http/errors.js';
 import { lockAssignment } from '../assignments/queries.js';
@@ -9,18 +9,18 @@ async function deleteAssignment(tx, key) {
   if (assignment && assignment.status !== 'pending') {
     throw new ApiError('not_pending', { record: assignment });
   }
-  return tx.delete(assignments).where(hasKey(assignments, key));
+  return tx.delete(assignments).where(matchKey(assignments, key));
 }
 
 function deleteEquipment(tx, key) {
-  return tx.delete(equipment).where(hasKey(equipment, key));
+  return tx.delete(equipment).where(matchKey(equipment, key));
 }
 
 function deleteContact(tx, { now, ...key }) {
   return tx
     .update(contacts)
     .set({ deletedAt: sql`coalesce(${contacts.deletedAt}, ${now})` })
-    .where(hasKey(contacts, key));
+    .where(matchKey(contacts, key));
 }
 
 export const DELETABLE_COLLECTIONS = [

@@ -1,9 +1,9 @@
 import { beforeEach, expect, it } from 'vitest';
 import {
-  createAssignment,
-  createCassette,
-  createContact,
-  createEquipment,
+  buildAssignment,
+  buildCassetteLine,
+  buildContact,
+  buildEquipment,
 } from '../../../test/factories.js';
 import { useTestServer } from '../../../test/testServer.js';
 
@@ -11,9 +11,9 @@ const server = useTestServer();
 
 beforeEach(() =>
   server.backOffice.putRecords({
-    assignments: [createAssignment({ cashLoadLines: [createCassette()] })],
-    equipment: [createEquipment()],
-    contacts: [createContact()],
+    assignments: [buildAssignment({ cashLoadLines: [buildCassetteLine()] })],
+    equipment: [buildEquipment()],
+    contacts: [buildContact()],
   }),
 );
 

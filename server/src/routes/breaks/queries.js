@@ -1,6 +1,6 @@
 import { addDays } from '@dropline/domain';
 import { and, eq, getTableColumns, inArray, isNull, ne, or } from 'drizzle-orm';
-import { hasKey } from '../../db/database.js';
+import { matchKey } from '../../db/database.js';
 import { breaks } from '../../db/schema/index.js';
 
 // A caller holds `lockUserWrites` for the break's user, so no row lock is needed.
@@ -16,7 +16,7 @@ async function findBreakWhere(tx, condition) {
 }
 
 export function findBreak(tx, key) {
-  return findBreakWhere(tx, hasKey(breaks, key));
+  return findBreakWhere(tx, matchKey(breaks, key));
 }
 
 export function findOpenBreak(tx, { orgId, userId }) {
@@ -52,5 +52,5 @@ export async function saveBreak(tx, orgId, breakRecord) {
   await tx
     .update(breaks)
     .set(breakRecord)
-    .where(hasKey(breaks, { orgId, id: breakRecord.id }));
+    .where(matchKey(breaks, { orgId, id: breakRecord.id }));
 }

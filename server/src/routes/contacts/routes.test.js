@@ -1,8 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
-  createAssignment,
-  createContact,
-  createLocation,
+  buildAssignment,
+  buildContact,
+  buildLocation,
   getTimestamp,
 } from '../../../test/factories.js';
 import { useTestServer } from '../../../test/testServer.js';
@@ -14,14 +14,14 @@ async function getContacts() {
 }
 
 beforeEach(() =>
-  server.backOffice.putRecords({ assignments: [createAssignment()] }),
+  server.backOffice.putRecords({ assignments: [buildAssignment()] }),
 );
 
 describe('POST /contacts', () => {
   it('stores the contact that it returns', async () => {
     const { status, body } = await server.collector.post(
       '/contacts',
-      createContact(),
+      buildContact(),
     );
 
     expect(status).toBe(201);
@@ -37,7 +37,7 @@ describe('POST /contacts', () => {
 
     const { body } = await server.collector.post(
       '/contacts',
-      createContact(fields),
+      buildContact(fields),
     );
 
     expect(body).toMatchObject({
@@ -57,7 +57,7 @@ describe('POST /contacts', () => {
   ])('names %s for %o', async (path, fields) => {
     const response = await server.collector.post(
       '/contacts',
-      createContact(fields),
+      buildContact(fields),
     );
 
     expect(response).toMatchObject({
@@ -68,23 +68,23 @@ describe('POST /contacts', () => {
 
   it("accepts a location of the collector's stop on any date", async () => {
     await server.backOffice.putRecords({
-      assignments: [createAssignment({ date: '2026-06-01' })],
+      assignments: [buildAssignment({ date: '2026-06-01' })],
     });
 
     expect(
-      (await server.collector.post('/contacts', createContact())).status,
+      (await server.collector.post('/contacts', buildContact())).status,
     ).toBe(201);
   });
 
   it('rejects a taken id with the stored contact', async () => {
     const { body: record } = await server.collector.post(
       '/contacts',
-      createContact(),
+      buildContact(),
     );
 
     const response = await server.collector.post(
       '/contacts',
-      createContact({ name: 'Other' }),
+      buildContact({ name: 'Other' }),
     );
 
     expect(response).toMatchObject({
@@ -95,12 +95,12 @@ describe('POST /contacts', () => {
 
   it('does not reveal a contact of another location through its id', async () => {
     await server.backOffice.putRecords({
-      locations: [createLocation({ id: 'other' })],
-      contacts: [createContact({ locationId: 'other' })],
+      locations: [buildLocation({ id: 'other' })],
+      contacts: [buildContact({ locationId: 'other' })],
     });
 
     expect(
-      (await server.collector.post('/contacts', createContact())).body.record,
+      (await server.collector.post('/contacts', buildContact())).body.record,
     ).toBeNull();
   });
 });
@@ -109,7 +109,7 @@ describe('an existing contact', () => {
   beforeEach(() =>
     server.collector.post(
       '/contacts',
-      createContact({ updatedAt: getTimestamp('09:00') }),
+      buildContact({ updatedAt: getTimestamp('09:00') }),
     ),
   );
 

@@ -4,7 +4,7 @@ import {
   applyContactUpdate,
 } from '@dropline/domain';
 import { and, eq, getTableColumns } from 'drizzle-orm';
-import { hasKey, hasRow } from '../../db/database.js';
+import { matchKey, hasRow } from '../../db/database.js';
 import { assignments, contacts, locations } from '../../db/schema/index.js';
 
 const {
@@ -18,7 +18,7 @@ async function lockContact(tx, key) {
   const [row] = await tx
     .select({ contact: contactColumns, deletedAt })
     .from(contacts)
-    .where(hasKey(contacts, key))
+    .where(matchKey(contacts, key))
     .for('no key update', { noWait: true });
   return { contact: row?.contact, isDeleted: Boolean(row?.deletedAt) };
 }
@@ -40,7 +40,11 @@ export async function createContact(tx, fields, context) {
   const { orgId } = context;
   const { id, locationId } = fields;
   if (
-    !(await hasRow(tx, locations, hasKey(locations, { orgId, id: locationId })))
+    !(await hasRow(
+      tx,
+      locations,
+      matchKey(locations, { orgId, id: locationId }),
+    ))
   ) {
     return { errorCode: 'not_found' };
   }
@@ -84,7 +88,7 @@ export async function updateContact(tx, { id, ...update }, context) {
     return { errorCode, record: contact };
   }
 
-  await tx.update(contacts).set(record).where(hasKey(contacts, key));
+  await tx.update(contacts).set(record).where(matchKey(contacts, key));
   return {
     status: 200,
     body: record,
@@ -112,6 +116,6 @@ export async function deleteContact(tx, { id }, context) {
   await tx
     .update(contacts)
     .set({ ...record, deletedAt: context.now })
-    .where(hasKey(contacts, key));
+    .where(matchKey(contacts, key));
   return { status: 204, events: [{ type: 'contact.deleted', record }] };
 }

@@ -4,7 +4,7 @@ import {
   MIN_OPTIMIZE_STOP_COUNT,
 } from '@dropline/domain';
 import { and, eq, sql } from 'drizzle-orm';
-import { hasAnyKey } from '../../db/database.js';
+import { matchAnyKey } from '../../db/database.js';
 import { assignments, locations } from '../../db/schema/index.js';
 import { ApiError, createValidationError } from '../../http/errors.js';
 
@@ -30,7 +30,7 @@ async function findStops(db, organization, ids) {
         eq(locations.id, assignments.locationId),
       ),
     )
-    .where(hasAnyKey(assignments, { orgId: organization.id, ids }));
+    .where(matchAnyKey(assignments, { orgId: organization.id, ids }));
   const rowsById = new Map(rows.map(row => [row.assignmentId, row]));
   return ids.map(id => rowsById.get(id));
 }

@@ -1,8 +1,8 @@
 import { beforeEach, expect, it } from 'vitest';
 import {
-  createAssignment,
-  createAssignments,
-  createLocation,
+  buildAssignment,
+  buildAssignments,
+  buildLocation,
   getTimestamp,
   TOMORROW,
 } from '../../../test/factories.js';
@@ -17,21 +17,21 @@ const server = useTestServer();
 function storeStops(fields) {
   return server.backOffice.putRecords({
     locations: CURRENT_ORDER.map(id =>
-      createLocation({ id, lat: LATITUDES[id] }),
+      buildLocation({ id, lat: LATITUDES[id] }),
     ),
     assignments: CURRENT_ORDER.map((id, index) =>
-      createAssignment({ id, locationId: id, sequence: index + 1, ...fields }),
+      buildAssignment({ id, locationId: id, sequence: index + 1, ...fields }),
     ),
   });
 }
 
 function updateFirstLocation(fields) {
   return server.backOffice.putRecords({
-    locations: [createLocation({ id: 'a', ...fields })],
+    locations: [buildLocation({ id: 'a', ...fields })],
   });
 }
 
-function optimize(fields, client = server.collector) {
+function postOptimize(fields, client = server.collector) {
   return client.post('/optimize', { assignmentIds: CURRENT_ORDER, ...fields });
 }
 
@@ -44,37 +44,39 @@ function getFirstArrivalTime({ body }) {
 }
 
 async function optimizeStopCount(count) {
-  const assignments = createAssignments(count);
+  const assignments = buildAssignments(count);
   await server.backOffice.putRecords({ assignments });
-  return optimize({ assignmentIds: assignments.map(({ id }) => id) });
+  return postOptimize({ assignmentIds: assignments.map(({ id }) => id) });
 }
 
 beforeEach(() => storeStops());
 
 it('proposes the shortest order from the first stop', async () => {
-  expect(getOrder(await optimize())).toEqual(['a', 'b', 'c', 'd']);
+  expect(getOrder(await postOptimize())).toEqual(['a', 'b', 'c', 'd']);
 });
 
 it('starts from startPosition', async () => {
-  const response = await optimize({ startPosition: { lat: 40, lng: -89.65 } });
+  const response = await postOptimize({
+    startPosition: { lat: 40, lng: -89.65 },
+  });
 
   expect(getOrder(response)).toEqual(['d', 'c', 'b', 'a']);
 });
 
 it('takes assignmentIds as the current order, not the stored sequence', async () => {
-  const { body } = await optimize({ assignmentIds: ['a', 'b', 'c', 'd'] });
+  const { body } = await postOptimize({ assignmentIds: ['a', 'b', 'c', 'd'] });
 
   expect(body.currentOrderTotals).toEqual(body.totals);
 });
 
 it('labels the figures as estimates without a routing graph', async () => {
-  expect((await optimize()).body.isEstimate).toBe(true);
+  expect((await postOptimize()).body.isEstimate).toBe(true);
 });
 
 it('stores nothing', async () => {
   const expected = await server.backOffice.getAssignments();
 
-  await optimize();
+  await postOptimize();
 
   expect(await server.backOffice.getAssignments()).toEqual(expected);
 });
@@ -82,17 +84,17 @@ it('stores nothing', async () => {
 it('leaves out a stop that is not pending', async () => {
   await server.collector.patch('/assignments/a', { status: 'in_progress' });
 
-  expect(getOrder(await optimize())).toEqual(['c', 'b', 'd']);
+  expect(getOrder(await postOptimize())).toEqual(['c', 'b', 'd']);
 });
 
 it("departs now for today's stops", async () => {
-  expect(getFirstArrivalTime(await optimize())).toBe(getTimestamp('10:00'));
+  expect(getFirstArrivalTime(await postOptimize())).toBe(getTimestamp('10:00'));
 });
 
 it('departs at departureTime', async () => {
   const departureTime = getTimestamp('13:30');
 
-  expect(getFirstArrivalTime(await optimize({ departureTime }))).toBe(
+  expect(getFirstArrivalTime(await postOptimize({ departureTime }))).toBe(
     departureTime,
   );
 });
@@ -101,7 +103,7 @@ it("departs at 08:00 in the collector's time zone on a future date", async () =>
   await storeStops({ date: TOMORROW });
   await server.updateUser('collector', { timeZone: 'America/Denver' });
 
-  const response = await optimize({}, server.supervisor);
+  const response = await postOptimize({}, server.supervisor);
 
   expect(getFirstArrivalTime(response)).toBe(getTimestamp('09:00', TOMORROW));
 });
@@ -111,7 +113,7 @@ it("follows opening hours by default, in the organization's time zone", async ()
     hours: { 2: { open: '11:00', close: '22:00' } },
   });
 
-  expect(getFirstArrivalTime(await optimize())).toBe(getTimestamp('11:00'));
+  expect(getFirstArrivalTime(await postOptimize())).toBe(getTimestamp('11:00'));
 });
 
 it("prefers the location's own time zone", async () => {
@@ -120,7 +122,7 @@ it("prefers the location's own time zone", async () => {
     timeZone: 'America/Denver',
   });
 
-  expect(getFirstArrivalTime(await optimize())).toBe(getTimestamp('12:00'));
+  expect(getFirstArrivalTime(await postOptimize())).toBe(getTimestamp('12:00'));
 });
 
 it('does not wait when shouldUseTimeWindows is false', async () => {
@@ -128,7 +130,7 @@ it('does not wait when shouldUseTimeWindows is false', async () => {
     hours: { 2: { open: '11:00', close: '22:00' } },
   });
 
-  const response = await optimize({ shouldUseTimeWindows: false });
+  const response = await postOptimize({ shouldUseTimeWindows: false });
 
   expect(getFirstArrivalTime(response)).toBe(getTimestamp('10:00'));
 });
@@ -145,14 +147,14 @@ it.each([0, 1, 26])('rejects %i stops', async count => {
 });
 
 it('rejects a repeated id', async () => {
-  const { body } = await optimize({ assignmentIds: ['a', 'b', 'a'] });
+  const { body } = await postOptimize({ assignmentIds: ['a', 'b', 'a'] });
 
   expect(body.message).toBe('assignmentIds must not repeat an id.');
 });
 
 it('rejects an unknown id', async () => {
   expect(
-    (await optimize({ assignmentIds: ['a', 'b', 'unknown'] })).status,
+    (await postOptimize({ assignmentIds: ['a', 'b', 'unknown'] })).status,
   ).toBe(404);
 });
 
@@ -161,10 +163,10 @@ it.each([
   ['collectors', { collectorId: 'otherCollector' }],
 ])('rejects the stops of two %s', async (_, fields) => {
   await server.backOffice.putRecords({
-    assignments: [createAssignment({ id: 'other', ...fields })],
+    assignments: [buildAssignment({ id: 'other', ...fields })],
   });
 
-  const { body } = await optimize(
+  const { body } = await postOptimize(
     { assignmentIds: ['a', 'other'] },
     server.supervisor,
   );

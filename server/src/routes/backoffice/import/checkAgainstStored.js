@@ -1,5 +1,5 @@
 import { and, sql } from 'drizzle-orm';
-import { hasAnyKey, isAnyOf } from '../../../db/database.js';
+import { matchAnyKey, matchAnyValue } from '../../../db/database.js';
 import * as tables from '../../../db/schema/index.js';
 import { getIds, splitIntoChunks } from './chunks.js';
 import {
@@ -29,7 +29,7 @@ async function findMissingReferences(
   const storedParents = await tx
     .select({ id: table.id })
     .from(table)
-    .where(hasAnyKey(table, { orgId, ids }));
+    .where(matchAnyKey(table, { orgId, ids }));
   const knownIds = new Set([
     ...getIds(storedParents),
     ...getIds(batch[parent]),
@@ -51,7 +51,7 @@ async function findTakenLineIds(tx, orgId, entries) {
     .select({ id: cashLoadLines.id, assignmentId: cashLoadLines.assignmentId })
     .from(cashLoadLines)
     .where(
-      hasAnyKey(cashLoadLines, {
+      matchAnyKey(cashLoadLines, {
         orgId,
         ids: entries.map(({ record }) => record.id),
       }),
@@ -85,11 +85,11 @@ async function findTakenSubjects(tx, orgId, batch) {
     .where(
       and(
         users.active,
-        isAnyOf(
+        matchAnyValue(
           subject,
           entries.map(({ record }) => record.ssoSubject.toLowerCase()),
         ),
-        sql`not ${hasAnyKey(users, { orgId, ids: getIds(batch.users) })}`,
+        sql`not ${matchAnyKey(users, { orgId, ids: getIds(batch.users) })}`,
       ),
     );
   const takenSubjects = new Set(otherUsers.map(user => user.subject));

@@ -1,14 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import {
-  createAssignment,
-  createAssignments,
-  createCan,
-  createCassette,
-  createCoin,
-  createContact,
-  createEquipment,
-  createLocation,
-  createUser,
+  buildAssignment,
+  buildAssignments,
+  buildCanLine,
+  buildCassetteLine,
+  buildCoinLine,
+  buildContact,
+  buildEquipment,
+  buildLocation,
+  buildUser,
   getTimestamp,
 } from '../../../../test/factories.js';
 import { dumpDatabase, useTestServer } from '../../../../test/testServer.js';
@@ -23,16 +23,16 @@ it('changes nothing when the same records are sent again', async () => {
   const batch = {
     users: Object.values(server.users),
     locations: [
-      createLocation({
+      buildLocation({
         alarmCode: '0042',
         hours: { 0: null, 5: { open: '11:00', close: '02:00' } },
       }),
     ],
-    equipment: [createEquipment()],
-    contacts: [createContact()],
+    equipment: [buildEquipment()],
+    contacts: [buildContact()],
     assignments: [
-      createAssignment({
-        cashLoadLines: [createCassette(), createCan(), createCoin()],
+      buildAssignment({
+        cashLoadLines: [buildCassetteLine(), buildCanLine(), buildCoinLine()],
       }),
     ],
   };
@@ -46,9 +46,9 @@ it('changes nothing when the same records are sent again', async () => {
 });
 
 it('keeps the version of a load with a quantity of -0.0 that is sent again', async () => {
-  const cashLoadLines = [createCassette({ quantity: 0 })];
+  const cashLoadLines = [buildCassetteLine({ quantity: 0 })];
   const rawBody = JSON.stringify({
-    assignments: [createAssignment({ cashLoadLines })],
+    assignments: [buildAssignment({ cashLoadLines })],
   }).replace('"quantity":0', '"quantity":-0.0');
   await server.backOffice.send('PUT', '/backoffice/records', { rawBody });
 
@@ -58,8 +58,8 @@ it('keeps the version of a load with a quantity of -0.0 that is sent again', asy
 });
 
 it('counts created, updated and unchanged records', async () => {
-  await putBatch({ assignments: createAssignments(3) });
-  const assignments = createAssignments(6);
+  await putBatch({ assignments: buildAssignments(3) });
+  const assignments = buildAssignments(6);
   assignments[0].instructions = 'Use the side door';
 
   const { body } = await putBatch({ assignments });
@@ -73,7 +73,7 @@ it('counts created, updated and unchanged records', async () => {
 
 it('stores a batch of 10,000 records', async () => {
   const { body } = await putBatch({
-    assignments: createAssignments(10_000, { date: '2026-01-01' }),
+    assignments: buildAssignments(10_000, { date: '2026-01-01' }),
   });
 
   expect(body.counts.assignments.created).toBe(10_000);
@@ -82,11 +82,11 @@ it('stores a batch of 10,000 records', async () => {
 it("rejects a reference to another organization's record", async () => {
   const other = await server.addOrganization();
   await other.backOffice.putRecords({
-    locations: [createLocation({ id: 'foreign' })],
+    locations: [buildLocation({ id: 'foreign' })],
   });
 
   const { body } = await putBatch({
-    assignments: [createAssignment({ locationId: 'foreign' })],
+    assignments: [buildAssignment({ locationId: 'foreign' })],
   });
 
   expect(body.issues).toMatchObject([{ path: 'assignments.0.locationId' }]);
@@ -94,12 +94,12 @@ it("rejects a reference to another organization's record", async () => {
 
 it("rejects the id of another stop's line", async () => {
   await putBatch({
-    assignments: [createAssignment({ cashLoadLines: [createCan()] })],
+    assignments: [buildAssignment({ cashLoadLines: [buildCanLine()] })],
   });
 
   const { body } = await putBatch({
     assignments: [
-      createAssignment({ id: 'second', cashLoadLines: [createCan()] }),
+      buildAssignment({ id: 'second', cashLoadLines: [buildCanLine()] }),
     ],
   });
 
@@ -111,8 +111,8 @@ it("rejects the id of another stop's line", async () => {
 describe('locations', () => {
   it('stores the alarm code nowhere in plaintext', async () => {
     await putBatch({
-      locations: [createLocation({ alarmCode: '*4827#' })],
-      assignments: [createAssignment()],
+      locations: [buildLocation({ alarmCode: '*4827#' })],
+      assignments: [buildAssignment()],
     });
     await server.collector.patch(
       '/assignments/stop',
@@ -130,11 +130,11 @@ describe('locations', () => {
 
   it('updates a location whose only change is its alarm code', async () => {
     await putBatch({
-      locations: [createLocation({ alarmCode: '1111' })],
-      assignments: [createAssignment()],
+      locations: [buildLocation({ alarmCode: '1111' })],
+      assignments: [buildAssignment()],
     });
 
-    await putBatch({ locations: [createLocation({ alarmCode: '2222' })] });
+    await putBatch({ locations: [buildLocation({ alarmCode: '2222' })] });
 
     expect((await server.collector.sync()).locations[0].alarmCode).toBe('2222');
   });
@@ -145,7 +145,7 @@ describe('users', () => {
     const other = await server.addOrganization();
 
     const { body } = await putBatch({
-      users: [createUser({ ssoSubject: other.users.collector.ssoSubject })],
+      users: [buildUser({ ssoSubject: other.users.collector.ssoSubject })],
     });
 
     expect(body.issues).toMatchObject([{ path: 'users.0.ssoSubject' }]);
@@ -183,8 +183,8 @@ describe('users', () => {
 describe('contacts', () => {
   async function putContact(fields) {
     await server.backOffice.putRecords({
-      contacts: [createContact(fields)],
-      assignments: [createAssignment()],
+      contacts: [buildContact(fields)],
+      assignments: [buildAssignment()],
     });
   }
 

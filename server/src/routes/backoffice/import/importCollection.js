@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { hasAnyKey } from '../../../db/database.js';
+import { matchAnyKey } from '../../../db/database.js';
 import { getIds, splitIntoChunks } from './chunks.js';
 import { upsertRows } from './upsertRows.js';
 
@@ -29,7 +29,7 @@ async function planChanges(tx, importer, records, context) {
   const rows = await tx
     .select()
     .from(table)
-    .where(hasAnyKey(table, { orgId: context.orgId, ids: getIds(records) }));
+    .where(matchAnyKey(table, { orgId: context.orgId, ids: getIds(records) }));
   const storedRows = expandRows ? await expandRows(tx, rows, context) : rows;
   const storedById = new Map(storedRows.map(row => [row.id, row]));
 
@@ -66,7 +66,7 @@ async function lockRows(tx, table, keys) {
   await tx
     .select({ id: table.id })
     .from(table)
-    .where(hasAnyKey(table, keys))
+    .where(matchAnyKey(table, keys))
     .orderBy(table.id)
     .for('no key update');
 }

@@ -5,7 +5,7 @@ import {
 } from '@dropline/domain';
 import { and, eq, sql } from 'drizzle-orm';
 import { revokeUserSessions } from '../../../auth/sessions.js';
-import { isAnyOf } from '../../../db/database.js';
+import { matchAnyValue } from '../../../db/database.js';
 import {
   assignments,
   cashLoadLines,
@@ -41,7 +41,7 @@ async function releaseSubjects(tx, orgId, rows) {
       and(
         eq(users.orgId, orgId),
         users.active,
-        isAnyOf(sql`lower(${users.ssoSubject})`, subjects),
+        matchAnyValue(sql`lower(${users.ssoSubject})`, subjects),
       ),
     );
 }
@@ -138,7 +138,7 @@ async function saveAssignments(tx, changes, { orgId }) {
     .where(
       and(
         eq(cashLoadLines.orgId, orgId),
-        isAnyOf(cashLoadLines.assignmentId, getIds(rowsWithNewLines)),
+        matchAnyValue(cashLoadLines.assignmentId, getIds(rowsWithNewLines)),
       ),
     );
   const lineRows = rowsWithNewLines.flatMap(row =>

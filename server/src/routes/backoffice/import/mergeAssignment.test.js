@@ -1,17 +1,17 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
-  createAssignment,
-  createCan,
-  createCassette,
-  createCoin,
-  createLocation,
+  buildAssignment,
+  buildCanLine,
+  buildCassetteLine,
+  buildCoinLine,
+  buildLocation,
   getTimestamp,
   TODAY,
   TOMORROW,
 } from '../../../../test/factories.js';
 import { useTestServer } from '../../../../test/testServer.js';
 
-const LINES = [createCassette(), createCoin()];
+const LINES = [buildCassetteLine(), buildCoinLine()];
 const START = {
   status: 'in_progress',
   doneLineIds: ['cassette', 'coin'],
@@ -23,7 +23,7 @@ const server = useTestServer();
 function putStop(fields) {
   return server.backOffice.putRecords({
     assignments: [
-      createAssignment({ sequence: 5, cashLoadLines: LINES, ...fields }),
+      buildAssignment({ sequence: 5, cashLoadLines: LINES, ...fields }),
     ],
   });
 }
@@ -120,7 +120,7 @@ describe('a stop that is not pending', () => {
     'lists a change of %s as a conflict and applies the rest',
     async (field, value) => {
       await server.backOffice.putRecords({
-        locations: [createLocation({ id: 'otherLocation' })],
+        locations: [buildLocation({ id: 'otherLocation' })],
       });
       const { body } = await patchStop(START);
 
@@ -145,7 +145,7 @@ describe('cash load', () => {
 
   it('clears done only on the changed lines', async () => {
     await putStop({
-      cashLoadLines: [createCassette({ quantity: 150 }), createCoin()],
+      cashLoadLines: [buildCassetteLine({ quantity: 150 }), buildCoinLine()],
     });
 
     expect((await getStop()).cashLoadLines).toMatchObject([
@@ -155,9 +155,9 @@ describe('cash load', () => {
   });
 
   it.each([
-    ['an added line', [...LINES, createCan()], 2],
-    ['a removed line', [createCoin()], 2],
-    ['a replaced line', [createCassette(), createCan()], 2],
+    ['an added line', [...LINES, buildCanLine()], 2],
+    ['a removed line', [buildCoinLine()], 2],
+    ['a replaced line', [buildCassetteLine(), buildCanLine()], 2],
     ['no lines', [], 2],
     ['the same lines in another order', LINES.toReversed(), 1],
   ])(

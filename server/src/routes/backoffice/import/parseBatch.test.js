@@ -1,15 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import {
-  createAssignment,
-  createAssignments,
-  createCan,
-  createCassette,
-  createCoin,
-  createContact,
-  createEquipment,
-  createLocation,
-  createRoute,
-  createUser,
+  buildAssignment,
+  buildAssignments,
+  buildCanLine,
+  buildCassetteLine,
+  buildCoinLine,
+  buildContact,
+  buildEquipment,
+  buildLocation,
+  buildRoute,
+  buildUser,
 } from '../../../../test/factories.js';
 import { useTestServer } from '../../../../test/testServer.js';
 
@@ -23,35 +23,32 @@ function putRawBatch(rawBody) {
   return server.backOffice.send('PUT', '/backoffice/records', { rawBody });
 }
 
-function createLocationBatch(fields) {
-  return { locations: [createLocation(fields)] };
+function buildLocationBatch(fields) {
+  return { locations: [buildLocation(fields)] };
 }
 
-function createLineBatch(...cashLoadLines) {
-  return { assignments: [createAssignment({ cashLoadLines })] };
+function buildLineBatch(...cashLoadLines) {
+  return { assignments: [buildAssignment({ cashLoadLines })] };
 }
 
 async function importLocation(fields) {
   await server.backOffice.putRecords({
-    ...createLocationBatch(fields),
-    assignments: [createAssignment()],
+    ...buildLocationBatch(fields),
+    assignments: [buildAssignment()],
   });
   return (await server.collector.sync()).locations[0];
 }
 
 async function importLine(line) {
-  await server.backOffice.putRecords(createLineBatch(line));
+  await server.backOffice.putRecords(buildLineBatch(line));
   return (await server.backOffice.getAssignment()).cashLoadLines[0];
 }
 
 describe('what exports contain', () => {
   it('accepts a byte-order mark', async () => {
     expect(
-      (
-        await putRawBatch(
-          `\uFEFF${JSON.stringify({ routes: [createRoute()] })}`,
-        )
-      ).status,
+      (await putRawBatch(`\uFEFF${JSON.stringify({ routes: [buildRoute()] })}`))
+        .status,
     ).toBe(200);
   });
 
@@ -80,11 +77,11 @@ describe('what exports contain', () => {
     await server.backOffice.putRecords({
       exportedAt: 'today',
       assignments: [
-        createAssignment({
+        buildAssignment({
           orgId: 'other',
           status: 'completed',
           region: 5,
-          cashLoadLines: [createCassette({ done: true })],
+          cashLoadLines: [buildCassetteLine({ done: true })],
         }),
       ],
     });
@@ -98,15 +95,15 @@ describe('what exports contain', () => {
   it('accepts children before their parents', async () => {
     const response = await putBatch({
       assignments: [
-        createAssignment({
+        buildAssignment({
           locationId: 'new',
           collectorId: 'new',
           routeId: 'new',
         }),
       ],
-      locations: [createLocation({ id: 'new', routeId: 'new' })],
-      routes: [createRoute({ id: 'new' })],
-      users: [createUser({ id: 'new' })],
+      locations: [buildLocation({ id: 'new', routeId: 'new' })],
+      routes: [buildRoute({ id: 'new' })],
+      users: [buildUser({ id: 'new' })],
     });
 
     expect(response.status).toBe(200);
@@ -142,12 +139,12 @@ describe('what exports contain', () => {
 describe('cash-load lines', () => {
   it("computes a cassette's value", async () => {
     expect(
-      (await importLine(createCassette({ valueCents: 1 }))).valueCents,
+      (await importLine(buildCassetteLine({ valueCents: 1 }))).valueCents,
     ).toBe(200_000);
   });
 
   it('gives a can no value', async () => {
-    expect(await importLine(createCan({ valueCents: 5 }))).toMatchObject({
+    expect(await importLine(buildCanLine({ valueCents: 5 }))).toMatchObject({
       denomination: 0,
       quantity: 0,
       valueCents: 0,
@@ -157,7 +154,7 @@ describe('cash-load lines', () => {
   });
 
   it("defaults a coin line's unit to roll", async () => {
-    expect(await importLine(createCoin({ unit: '' }))).toMatchObject({
+    expect(await importLine(buildCoinLine({ unit: '' }))).toMatchObject({
       unit: 'roll',
       valueCents: 5000,
     });
@@ -166,60 +163,60 @@ describe('cash-load lines', () => {
 
 describe('invalid input', () => {
   it.each([
-    ['locations.0.id', createLocationBatch({ id: 7 })],
-    ['locations.0.id', createLocationBatch({ id: '.' })],
-    ['locations.0.name', createLocationBatch({ name: '' })],
-    ['locations.0.lat', createLocationBatch({ lat: 91 })],
-    ['locations.0.lng', createLocationBatch({ lng: -181 })],
-    ['locations.0.lat', createLocationBatch({ lat: 0, lng: 0 })],
-    ['locations.0.timeZone', createLocationBatch({ timeZone: 'Central' })],
+    ['locations.0.id', buildLocationBatch({ id: 7 })],
+    ['locations.0.id', buildLocationBatch({ id: '.' })],
+    ['locations.0.name', buildLocationBatch({ name: '' })],
+    ['locations.0.lat', buildLocationBatch({ lat: 91 })],
+    ['locations.0.lng', buildLocationBatch({ lng: -181 })],
+    ['locations.0.lat', buildLocationBatch({ lat: 0, lng: 0 })],
+    ['locations.0.timeZone', buildLocationBatch({ timeZone: 'Central' })],
     [
       'locations.0.hours.1.close',
-      createLocationBatch({ hours: { 1: { open: '09:00', close: '25:00' } } }),
+      buildLocationBatch({ hours: { 1: { open: '09:00', close: '25:00' } } }),
     ],
-    ['locations.0.hours.mon', createLocationBatch({ hours: { mon: null } })],
-    ['locations.0.routeId', createLocationBatch({ routeId: 'missing' })],
-    ['locations.1.id', { locations: [createLocation(), createLocation()] }],
+    ['locations.0.hours.mon', buildLocationBatch({ hours: { mon: null } })],
+    ['locations.0.routeId', buildLocationBatch({ routeId: 'missing' })],
+    ['locations.1.id', { locations: [buildLocation(), buildLocation()] }],
     ['locations.0', { locations: [null] }],
     ['locations', { locations: {} }],
-    ['users.0.role', { users: [createUser({ role: 'Collector' })] }],
+    ['users.0.role', { users: [buildUser({ role: 'Collector' })] }],
     [
       'users.1.ssoSubject',
       {
         users: [
-          createUser({ ssoSubject: 'dana' }),
-          createUser({ id: 'second', ssoSubject: 'Dana' }),
+          buildUser({ ssoSubject: 'dana' }),
+          buildUser({ id: 'second', ssoSubject: 'Dana' }),
         ],
       },
     ],
     [
       'equipment.0.locationId',
-      { equipment: [createEquipment({ locationId: 'missing' })] },
+      { equipment: [buildEquipment({ locationId: 'missing' })] },
     ],
-    ['contacts.0.phone', { contacts: [createContact({ phone: '' })] }],
+    ['contacts.0.phone', { contacts: [buildContact({ phone: '' })] }],
     [
       'assignments.0.date',
-      { assignments: [createAssignment({ date: '2027-02-31' })] },
+      { assignments: [buildAssignment({ date: '2027-02-31' })] },
     ],
     [
       'assignments.0.collectorId',
-      { assignments: [createAssignment({ collectorId: 'missing' })] },
+      { assignments: [buildAssignment({ collectorId: 'missing' })] },
     ],
     [
       'assignments.0.cashLoadLines.0.kind',
-      createLineBatch(createCan({ kind: 'can' })),
+      buildLineBatch(buildCanLine({ kind: 'can' })),
     ],
     [
       'assignments.0.cashLoadLines.0.valueCents',
-      createLineBatch(createCoin({ valueCents: null })),
+      buildLineBatch(buildCoinLine({ valueCents: null })),
     ],
     [
       'assignments.0.cashLoadLines.0.quantity',
-      createLineBatch(createCassette({ quantity: 1.5 })),
+      buildLineBatch(buildCassetteLine({ quantity: 1.5 })),
     ],
     [
       'assignments.0.cashLoadLines.1.id',
-      createLineBatch(createCan(), createCan()),
+      buildLineBatch(buildCanLine(), buildCanLine()),
     ],
   ])('names %s (case %#)', async (path, batch) => {
     expect(await putBatch(batch)).toMatchObject({
@@ -229,7 +226,7 @@ describe('invalid input', () => {
   });
 
   it('names the record of a numeric alarm code, without its value', async () => {
-    const { body } = await putBatch(createLocationBatch({ alarmCode: 4827 }));
+    const { body } = await putBatch(buildLocationBatch({ alarmCode: 4827 }));
 
     expect(body.message).toBe(
       'locations.0.alarmCode must be a string, because a number loses its leading zeros (record "location").',
@@ -239,8 +236,8 @@ describe('invalid input', () => {
   it('stores no record of the batch', async () => {
     await putBatch({
       assignments: [
-        createAssignment(),
-        createAssignment({ id: 'second', routeId: 'missing' }),
+        buildAssignment(),
+        buildAssignment({ id: 'second', routeId: 'missing' }),
       ],
     });
 
@@ -249,14 +246,14 @@ describe('invalid input', () => {
 
   it('lists at most 100 issues', async () => {
     expect(
-      (await putBatch({ assignments: createAssignments(500, { date: '' }) }))
+      (await putBatch({ assignments: buildAssignments(500, { date: '' }) }))
         .body.issues,
     ).toHaveLength(100);
   });
 
   it('rejects text that is not UTF-8', async () => {
     const latin1Body = Buffer.from(
-      JSON.stringify({ routes: [createRoute({ name: 'Café' })] }),
+      JSON.stringify({ routes: [buildRoute({ name: 'Café' })] }),
       'latin1',
     );
 
@@ -264,16 +261,13 @@ describe('invalid input', () => {
   });
 
   it('rejects an array in place of the batch', async () => {
-    expect((await putBatch([createRoute()])).status).toBe(400);
+    expect((await putBatch([buildRoute()])).status).toBe(400);
   });
 
   it.each([{ Routes: [] }, { records: { routes: [] } }])(
     'rejects %j, which names no collection',
     async batch => {
-      const { body } = await server.backOffice.put(
-        '/backoffice/records',
-        batch,
-      );
+      const { body } = await putBatch(batch);
 
       expect(body.message).toMatch(/must contain one of users, routes/);
     },
@@ -283,8 +277,8 @@ describe('invalid input', () => {
     expect(
       (
         await putBatch({
-          routes: [createRoute()],
-          assignments: createAssignments(10_000),
+          routes: [buildRoute()],
+          assignments: buildAssignments(10_000),
         })
       ).status,
     ).toBe(413);
