@@ -71,14 +71,12 @@ describe(`on ${Platform.OS}`, () => {
   });
 
   test('signs in against the API address of the build', async () => {
-    jest
-      .spyOn(global, 'fetch')
-      .mockResolvedValue(
-        new Response(null, {
-          status: 204,
-          headers: { 'Dropline-Api-Version': '1' },
-        }),
-      );
+    jest.spyOn(global, 'fetch').mockResolvedValue(
+      new Response(null, {
+        status: 204,
+        headers: { 'Dropline-Api-Version': '1' },
+      }),
+    );
     authorize.mockRejectedValue(new Error('User cancelled flow'));
 
     fireEvent.press(await launchApp());
