@@ -4,25 +4,33 @@ import {
   selectClientTimestamp,
   selectLocation,
 } from '../store/selectors';
-import { submitWrite } from './syncController';
+import { submitWrite, submitWrites } from './syncController';
 
 /** `createUpdate(assignment)` returns the PATCH body, or `null` for no change. */
-function updateAssignment(assignmentId, createUpdate) {
-  return submitWrite((state, deviceTimeMs) => {
-    const assignment = selectAssignment(state, assignmentId);
-    if (!assignment) {
-      return { errorCode: 'not_found' };
+function createUpdateDraft(
+  { state, deviceTimeMs },
+  assignmentId,
+  createUpdate,
+) {
+  const assignment = selectAssignment(state, assignmentId);
+  if (!assignment) {
+    return { errorCode: 'not_found' };
+  }
+  const update = createUpdate(assignment);
+  return (
+    update && {
+      type: 'updateAssignment',
+      payload: { assignmentId, update },
+      subject: selectLocation(state, assignment.locationId).name,
+      updatedAt: selectClientTimestamp(state, deviceTimeMs, assignment),
     }
-    const update = createUpdate(assignment);
-    return (
-      update && {
-        type: 'updateAssignment',
-        payload: { assignmentId, update },
-        subject: selectLocation(state, assignment.locationId).name,
-        updatedAt: selectClientTimestamp(state, deviceTimeMs, assignment),
-      }
-    );
-  });
+  );
+}
+
+function updateAssignment(assignmentId, createUpdate) {
+  return submitWrite((state, deviceTimeMs) =>
+    createUpdateDraft({ state, deviceTimeMs }, assignmentId, createUpdate),
+  );
 }
 
 /** Repeating a status change, as a double tap does, queues nothing. */
@@ -95,20 +103,16 @@ export function reopenAssignment(assignmentId) {
  * the others. Resolves to `{ reassignedCount }` and the first `errorCode`, if any.
  */
 export function reassignAssignments(assignmentIds, collectorId) {
+  const createUpdate = assignment =>
+    assignment.collectorId === collectorId ? null : { collectorId };
   return async dispatch => {
-    // The writes are stored in call order, and all of them before any response.
-    const results = await Promise.all(
-      assignmentIds.map(assignmentId =>
-        dispatch(
-          updateAssignment(assignmentId, assignment =>
-            assignment.collectorId === collectorId ? null : { collectorId },
-          ),
+    const { errorCodes } = await dispatch(
+      submitWrites((state, deviceTimeMs) =>
+        assignmentIds.map(id =>
+          createUpdateDraft({ state, deviceTimeMs }, id, createUpdate),
         ),
       ),
     );
-    const errorCodes = results
-      .map(({ errorCode }) => errorCode)
-      .filter(Boolean);
     return {
       reassignedCount: assignmentIds.length - errorCodes.length,
       errorCode: errorCodes[0],

@@ -1,6 +1,7 @@
 import { dateSelected } from '../store/selectionSlice';
 import {
   selectIsSignedIn,
+  selectQueuedWrites,
   selectSelectedDate,
   selectSyncDates,
   selectToday,
@@ -35,23 +36,41 @@ export function runStorageOperation(operation) {
 }
 
 /**
- * Queues a write and starts its upload, which it does not await. See
- * `addWrite` in `sync/createRepository.js` for `createDraft`, which here also
- * receives the device time.
+ * Queues writes and starts their upload, which it does not await. See `addWrites`
+ * in `sync/createRepository.js` for `createDrafts`, which here also receives the
+ * device time.
  *
- * @returns {Promise<{ errorCode?: string }>} once dispatched.
+ * @returns {Promise<{ errorCodes: string[] }>} once dispatched.
  */
-export function submitWrite(createDraft) {
+export function submitWrites(createDrafts) {
   return async (dispatch, getState, { syncSession, services }) => {
-    const result = await dispatch(
+    const { errorCode, errorCodes } = await dispatch(
       runStorageOperation(({ repository }) =>
-        repository.addWrite(state => createDraft(state, services.clock.now())),
+        repository.addWrites(state =>
+          createDrafts(state, services.clock.now()),
+        ),
       ),
     );
-    if (!result.errorCode && !syncSession.isAwaitingRetry()) {
+    if (errorCode) {
+      return { errorCodes: [errorCode] };
+    }
+    if (
+      selectQueuedWrites(getState()).length > 0 &&
+      !syncSession.isAwaitingRetry()
+    ) {
       syncSession.requestSync([selectSelectedDate(getState())]);
     }
-    return result;
+    return { errorCodes };
+  };
+}
+
+/** Like `submitWrites` for one draft. It resolves to `{ errorCode }`. */
+export function submitWrite(createDraft) {
+  return async dispatch => {
+    const { errorCodes } = await dispatch(
+      submitWrites((state, deviceTimeMs) => [createDraft(state, deviceTimeMs)]),
+    );
+    return { errorCode: errorCodes[0] };
   };
 }
 

@@ -111,37 +111,50 @@ export function createRepository({
     });
   }
 
-  /**
-   * Checks a write against the rules and queues it. `createDraft(state)` runs
-   * after every earlier write is stored. It returns `{ type, payload, subject,
-   * updatedAt }`, `{ errorCode }` to reject it, or `null` when nothing changes.
-   */
-  async function addWrite(createDraft) {
-    const draft = createDraft(getState());
+  /** Checks a draft against the rules and stores it. Returns `{ writes, view }` or `{ errorCode }`. */
+  async function storeDraft(draft, { writes, view }) {
     if (!draft || draft.errorCode) {
-      return draft ?? {};
+      return draft ?? { writes, view };
     }
-    const { records, session } = getState();
+    const { session } = getState();
     const write = {
       id: generateUuid(),
-      index: (records.writes[records.writes.length - 1]?.index ?? 0) + 1,
+      index: (writes[writes.length - 1]?.index ?? 0) + 1,
       userId: session.user.id,
       subject: null,
       serverErrorCount: 0,
       rejectionCode: null,
       ...draft,
     };
-    const { errorCode, records: view } = applyWrite(
-      records.view,
-      write,
-      session,
-    );
+    const { errorCode, records } = applyWrite(view, write, session);
     if (errorCode) {
       return { errorCode };
     }
-    await queueStorage.putWrite(write);
-    dispatch(recordsChanged({ writes: [...records.writes, write], view }));
-    return {};
+    return queueStorage.putWrite(write).then(
+      () => ({ writes: [...writes, write], view: records }),
+      () => ({ errorCode: 'storage_failed' }),
+    );
+  }
+
+  /**
+   * Queues writes in order and updates the screen once. `createDrafts(state)` runs
+   * after every earlier write is stored. Each draft is `{ type, payload, subject,
+   * updatedAt }`, `{ errorCode }` to reject it, or `null` when nothing changes.
+   * Resolves to the `errorCodes` of the drafts that were not queued.
+   */
+  async function addWrites(createDrafts) {
+    const errorCodes = [];
+    let { writes, view } = getState().records;
+    for (const draft of createDrafts(getState())) {
+      const result = await storeDraft(draft, { writes, view });
+      if (result.errorCode) {
+        errorCodes.push(result.errorCode);
+      } else {
+        ({ writes, view } = result);
+      }
+    }
+    dispatch(recordsChanged({ writes, view }));
+    return { errorCodes };
   }
 
   function acknowledgeWrite(write, result) {
@@ -200,7 +213,7 @@ export function createRepository({
 
   return {
     load: toExclusive(load),
-    addWrite: toExclusive(addWrite),
+    addWrites: toExclusive(addWrites),
     acknowledgeWrite: toExclusive(acknowledgeWrite),
     rejectWrite: toExclusive(rejectWrite),
     countServerError: toExclusive(countServerError),
