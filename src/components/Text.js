@@ -36,6 +36,7 @@ export function Text({
   color = SECONDARY_VARIANTS.includes(variant) ? 'textSecondary' : 'text',
   align,
   isTabular = false,
+  'aria-live': liveRegion,
   style,
   ...props
 }) {
@@ -44,6 +45,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
+      // React Native maps `aria-live` on `View`, but not on `Text`.
+      accessibilityLiveRegion={liveRegion}
       {...props}
       style={[
         variantStyles[variant],
