@@ -1,7 +1,12 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { openDate } from '../controllers/syncController';
 import { useManualSync } from '../hooks/useManualSync';
-import { selectSelectedDate, selectToday } from '../store/selectors';
+import {
+  selectSelectedDate,
+  selectSync,
+  selectToday,
+} from '../store/selectors';
+import { getErrorMessage } from '../utils/errorMessages';
 import { EmptyState } from './EmptyState';
 import { ScreenScrollView } from './Screen';
 
@@ -21,7 +26,6 @@ const CONTENT_BY_LOAD_STATE = {
     icon: 'cloud-alert-outline',
     tone: 'danger',
     title: 'Couldn’t load your stops',
-    message: 'The server had a problem. Try again in a moment.',
   },
 };
 
@@ -30,6 +34,8 @@ export function StopsEmptyState({ loadState }) {
   const { isSyncing, startSync, refreshControl } = useManualSync();
   const today = useSelector(selectToday);
   const isToday = useSelector(selectSelectedDate) === today;
+  const errorCode = useSelector(state => selectSync(state).errorCode);
+  const content = CONTENT_BY_LOAD_STATE[loadState];
 
   function getAction() {
     if (!isToday && loadState !== 'failed') {
@@ -45,7 +51,11 @@ export function StopsEmptyState({ loadState }) {
 
   return (
     <ScreenScrollView testID="stop-list" refreshControl={refreshControl}>
-      <EmptyState {...CONTENT_BY_LOAD_STATE[loadState]} action={getAction()} />
+      <EmptyState
+        {...content}
+        message={content.message ?? getErrorMessage(errorCode)}
+        action={getAction()}
+      />
     </ScreenScrollView>
   );
 }

@@ -14,9 +14,11 @@ import {
   selectIsSupervisor,
   selectScopeName,
   selectSelectedDate,
+  selectSync,
   selectVisibleAssignments,
 } from '../../store/selectors';
 import { spacing } from '../../theme';
+import { getErrorMessage } from '../../utils/errorMessages';
 import { formatDate } from '../../utils/formatDate';
 import { formatCount } from '../../utils/formatNumber';
 import { joinParts } from '../../utils/formatText';
@@ -33,7 +35,6 @@ const UNAVAILABLE_CONTENT = {
     icon: 'cloud-alert-outline',
     tone: 'danger',
     title: 'Couldn’t get the cash load',
-    message: 'The server had a problem. Try again in a moment.',
   },
 };
 
@@ -63,6 +64,7 @@ export function DailyCashLoadScreen() {
 
 function Content({ loadState, assignments }) {
   const { isSyncing, startSync } = useManualSync();
+  const errorCode = useSelector(state => selectSync(state).errorCode);
   if (loadState === 'ready') {
     return <CashLoadTotals assignments={assignments} />;
   }
@@ -82,9 +84,11 @@ function Content({ loadState, assignments }) {
       </Card>
     );
   }
+  const content = UNAVAILABLE_CONTENT[loadState];
   return (
     <EmptyState
-      {...UNAVAILABLE_CONTENT[loadState]}
+      {...content}
+      message={content.message ?? getErrorMessage(errorCode)}
       action={{ label: 'Retry', isLoading: isSyncing, onPress: startSync }}
     />
   );

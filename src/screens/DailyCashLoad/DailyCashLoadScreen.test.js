@@ -14,6 +14,7 @@ import {
   renderApp,
   runAndFlush,
 } from '../../../test/renderApp';
+import { pickStopsDate } from '../../../test/stopListHelpers';
 import { createTestServer, signInDevice } from '../../../test/testDevice';
 import {
   setLineDone,
@@ -35,11 +36,6 @@ async function openMaskedCashLoad() {
   await press('Hide cash amounts', 'switch');
   await press('Back');
   await openCashLoad();
-}
-
-async function selectYesterday() {
-  await press(/^Change date/);
-  await enterText('Date picker', YESTERDAY);
 }
 
 /** Returns the table row whose first cell is `label`. */
@@ -138,7 +134,7 @@ test('shows amounts and quantities after a tap on a masked amount', async () => 
 test('says that an uncached date is not downloaded, not that it has no load', async () => {
   const app = await renderApp();
   await app.goOffline();
-  await selectYesterday();
+  await pickStopsDate(YESTERDAY);
 
   await openCashLoad();
 
@@ -149,7 +145,7 @@ test('says that an uncached date is not downloaded, not that it has no load', as
 test('shows a skeleton while the date downloads', async () => {
   const { services } = await renderApp();
   services.connection.delayNextResponse(/GET \/sync/);
-  await selectYesterday();
+  await pickStopsDate(YESTERDAY);
 
   await openCashLoad();
 
@@ -159,13 +155,25 @@ test('shows a skeleton while the date downloads', async () => {
 test('downloads the date on Retry after a server error', async () => {
   const { services } = await renderApp();
   services.connection.intercept(/GET \/sync/, () => createApiError(500));
-  await selectYesterday();
+  await pickStopsDate(YESTERDAY);
   await openCashLoad();
   expect(screen.getByText('Couldn’t get the cash load')).toBeOnTheScreen();
 
   await press('Retry');
 
   expect(screen.getByText('No cash load for this date')).toBeOnTheScreen();
+});
+
+test('names the storage as the cause when a download cannot be stored', async () => {
+  const { services } = await renderApp();
+  jest.spyOn(services.encryptedCache, 'set').mockImplementation(() => {
+    throw new Error('The disk is full');
+  });
+  await pickStopsDate(YESTERDAY);
+
+  await openCashLoad();
+
+  expect(screen.getByText(/^Couldn’t save on this phone/)).toBeOnTheScreen();
 });
 
 test('names whose load a supervisor sees', async () => {

@@ -7,6 +7,7 @@ import {
   TOMORROW,
   YESTERDAY,
 } from '../../../test/factories';
+import { createApiError } from '../../../test/fakes/createFakeConnection';
 import {
   createAppServices,
   advanceAppTime,
@@ -19,16 +20,9 @@ import { createTestServer } from '../../../test/testDevice';
 
 const FRIDAY = '2027-01-15';
 
-function createServerErrorResponse() {
-  return Response.json(
-    { code: 'internal_error', message: 'Internal error.' },
-    { status: 500, headers: { 'Dropline-Api-Version': '1' } },
-  );
-}
-
 async function renderWithFailedDownload() {
   const services = createAppServices(createTestServer());
-  services.connection.intercept(/GET \/sync/, createServerErrorResponse);
+  services.connection.intercept(/GET \/sync/, () => createApiError(500));
   await renderApp({ services });
 }
 
@@ -56,6 +50,18 @@ describe('loading', () => {
     await renderWithFailedDownload();
 
     expect(screen.getByText('Couldn’t load your stops')).toBeOnTheScreen();
+    expect(screen.getByText(/^The server had a problem/)).toBeOnTheScreen();
+  });
+
+  test('names the storage as the cause when a download cannot be stored', async () => {
+    const { services } = await renderApp();
+    jest.spyOn(services.encryptedCache, 'set').mockImplementation(() => {
+      throw new Error('The disk is full');
+    });
+
+    await pickStopsDate(FRIDAY);
+
+    expect(screen.getByText(/^Couldn’t save on this phone/)).toBeOnTheScreen();
   });
 
   test('loads the stops on Retry', async () => {
@@ -86,7 +92,7 @@ describe('loading', () => {
 
   test('keeps the cached stops when a later sync fails', async () => {
     const app = await renderApp();
-    app.services.connection.intercept(/GET \/sync/, createServerErrorResponse);
+    app.services.connection.intercept(/GET \/sync/, () => createApiError(500));
 
     await app.sync();
 
