@@ -43,6 +43,16 @@ test('saves the note and closes the screen on Back', async () => {
   expect(queryButton('Complete')).toBeNull();
 });
 
+test('saves the note when the session ends', async () => {
+  const { server, sync, getServerAssignment } = await renderTypedNote();
+  server.revokeSessions('dana');
+  await sync();
+
+  await press('Sign in again');
+
+  expect(getServerAssignment().discrepancyNote).toBe(NOTE);
+});
+
 test('saves the note when the stop is skipped', async () => {
   const { getServerAssignment } = await renderTypedNote();
 
@@ -54,7 +64,7 @@ test('saves the note when the stop is skipped', async () => {
   });
 });
 
-test('saves a note with a completion whose lines are all ticked', async () => {
+test('saves a note with a completion whose lines are all done', async () => {
   const { getServerAssignment } = await renderTypedNote();
   await markAllLinesDone();
 
