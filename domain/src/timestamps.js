@@ -1,7 +1,8 @@
 // A timestamp is a `Date.prototype.toISOString()` string. All have one length
 // and one zone, so `<` and `>` order them.
 
-export const MS_PER_MINUTE = 60 * 1000;
+export const MS_PER_SECOND = 1000;
+export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
 export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 
 export function toTimestamp(epochMs) {

@@ -24,8 +24,8 @@ export function OverlayProvider({ children }) {
       hideToast: () => setToast(null),
       confirm: options =>
         new Promise(resolve => {
-          const confirmation = { ...options, answer };
-          function answer(isConfirmed) {
+          const confirmation = { ...options, onAnswer: handleAnswer };
+          function handleAnswer(isConfirmed) {
             setConfirmations(all => all.filter(item => item !== confirmation));
             resolve(isConfirmed);
           }
@@ -87,22 +87,22 @@ function ConfirmDialog({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
-  answer,
+  onAnswer,
 }) {
   const actions = [
     {
       label: confirmLabel,
       variant: isDestructive ? 'danger' : 'primary',
-      onPress: () => answer(true),
+      onPress: () => onAnswer(true),
     },
-    { label: cancelLabel, variant: 'neutral', onPress: () => answer(false) },
+    { label: cancelLabel, variant: 'neutral', onPress: () => onAnswer(false) },
   ];
   return (
     <Dialog
       title={title}
       message={message}
       actions={actions}
-      onRequestClose={() => answer(false)}
+      onRequestClose={() => onAnswer(false)}
     >
       {content}
     </Dialog>

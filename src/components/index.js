@@ -7,7 +7,6 @@ export { ButtonRow } from './ButtonRow';
 export { Card } from './Card';
 export { ChipGroup, ChoiceChip } from './ChoiceChip';
 export { ContactButtons } from './ContactButtons';
-export { Dialog } from './Dialog';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { FieldError } from './FieldError';

@@ -13,19 +13,19 @@ export function useNow(intervalMs = MS_PER_MINUTE, originMs = 0) {
   const { clock } = useServices();
   const offsetMs = useSelector(selectClockOffsetMs);
   const isAppActive = useSelector(selectIsAppActive);
-  const [, countTick] = useReducer(count => count + 1, 0);
+  const [, forceRender] = useReducer(count => count + 1, 0);
 
   useEffect(() => {
     let timer;
-    function scheduleTick() {
+    function scheduleRender() {
       const elapsedMs = Math.max(0, clock.now() + offsetMs - originMs);
       const delayMs = intervalMs - (elapsedMs % intervalMs);
       timer = clock.setTimeout(() => {
-        scheduleTick();
-        countTick();
+        scheduleRender();
+        forceRender();
       }, delayMs);
     }
-    scheduleTick();
+    scheduleRender();
     return () => clock.clearTimeout(timer);
   }, [clock, intervalMs, originMs, offsetMs, isAppActive]);
 

@@ -29,7 +29,7 @@ export function EditBreakSheet({ breakRecord, onClose }) {
     }
   }, [form.errors.note]);
 
-  function close() {
+  function closeSheet() {
     onClose();
     form.reset();
     setPickedField(null);
@@ -47,15 +47,15 @@ export function EditBreakSheet({ breakRecord, onClose }) {
 
   async function requestClose() {
     if (!form.isDirty || (await confirmDiscard())) {
-      close();
+      closeSheet();
     }
   }
 
-  async function save() {
+  async function saveBreak() {
     // An inline picker could push the error out of view.
     setPickedField(null);
     if (await form.submit()) {
-      close();
+      closeSheet();
     }
   }
 
@@ -75,7 +75,7 @@ export function EditBreakSheet({ breakRecord, onClose }) {
           <FieldError message={form.errors.form} />
           <ButtonRow
             secondary={{ label: 'Cancel', onPress: requestClose }}
-            primary={{ label: 'Save', onPress: save }}
+            primary={{ label: 'Save', onPress: saveBreak }}
           />
         </>
       }

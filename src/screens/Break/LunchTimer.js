@@ -1,4 +1,4 @@
-import { MS_PER_HOUR, MS_PER_MINUTE } from '@dropline/domain';
+import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@dropline/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar, Tag, Text } from '../../components';
@@ -8,8 +8,6 @@ import { spacing } from '../../theme';
 import { moment } from '../../utils/time';
 import { formatAllowanceLeft, ON_LUNCH_TAG, WORKING_TAG } from './breakLabels';
 import { ProgressRing } from './ProgressRing';
-
-const MS_PER_SECOND = 1000;
 
 /** The only component that renders each second, and only while it shows a lunch. */
 export function LunchTimer({ day, allowanceMinutes, minutesLeft }) {

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { FlatList, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Avatar, Icon, ListRow } from '../../components';
+import { compareByName } from '../../store/records';
 import { scopeSelected } from '../../store/selectionSlice';
 import { selectUsersById, selectVisibleDays } from '../../store/selectors';
 import { spacing } from '../../theme';
@@ -26,7 +27,7 @@ const selectCollectorRows = createSelector(
         name: users[collectorId].name,
         summary: summarizeStops(assignments),
       }))
-      .sort((first, second) => first.name.localeCompare(second.name, 'en')),
+      .sort(compareByName),
 );
 
 /** Replaces the stop order while the visible stops are not one collector's whole day. */

@@ -66,7 +66,7 @@ export function OrderList({ canReorder, onSelect }) {
       <MovableRow
         assignment={item}
         index={index}
-        count={pending.length}
+        rowCount={pending.length}
         onMove={moveAssignment}
         onSelect={onSelect}
       />

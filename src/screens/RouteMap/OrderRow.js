@@ -44,10 +44,10 @@ export function LockedRow(props) {
 }
 
 /**
- * A pending stop at `index` of `count`. It moves by its handle, after a long
+ * A pending stop at `index` of `rowCount`. It moves by its handle, after a long
  * press anywhere on it, or by an accessibility action.
  */
-export function MovableRow({ index, count, onMove, ...props }) {
+export function MovableRow({ index, rowCount, onMove, ...props }) {
   const styles = useStyles();
   const startDrag = useReorderableDrag();
   const isDragging = useIsActive();
@@ -65,7 +65,7 @@ export function MovableRow({ index, count, onMove, ...props }) {
         onLongPress={startDrag}
         accessibilityActions={[
           ...(index > 0 ? [MOVE_UP_ACTION] : []),
-          ...(index < count - 1 ? [MOVE_DOWN_ACTION] : []),
+          ...(index < rowCount - 1 ? [MOVE_DOWN_ACTION] : []),
         ]}
         onAccessibilityAction={handleAction}
         {...props}

@@ -46,11 +46,11 @@ export function PreviewDrawer({ drawer, preview }) {
   const { isCurrentOrder, stops, totals } = preview;
   const title = isCurrentOrder ? 'Already the best order' : 'Best order found';
 
-  function close() {
+  function closePreview() {
     dispatch(previewClosed());
   }
 
-  async function apply() {
+  async function applyOrder() {
     const { errorCode } = await runController(applyPreview());
     if (!errorCode) {
       const { distance, duration } = formatTotals(totals);
@@ -64,7 +64,7 @@ export function PreviewDrawer({ drawer, preview }) {
 
   useHiddenTabBar();
   useAnnouncement(title);
-  useAndroidBack(!drawer.isExpanded, close);
+  useAndroidBack(!drawer.isExpanded, closePreview);
 
   return (
     <Drawer
@@ -101,14 +101,14 @@ export function PreviewDrawer({ drawer, preview }) {
       >
         <CompactTextScope>
           {isCurrentOrder ? (
-            <ButtonRow primary={{ label: 'Done', onPress: close }} />
+            <ButtonRow primary={{ label: 'Done', onPress: closePreview }} />
           ) : (
             <ButtonRow
-              secondary={{ label: 'Cancel', onPress: close }}
+              secondary={{ label: 'Cancel', onPress: closePreview }}
               primary={{
                 label: 'Apply',
                 isLoading: isOptimizing,
-                onPress: apply,
+                onPress: applyOrder,
               }}
             />
           )}

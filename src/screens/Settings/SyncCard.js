@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, Card, ListRow, Tag } from '../../components';
+import { useFormatTimestamp } from '../../hooks/useFormatTimestamp';
 import { useManualSync } from '../../hooks/useManualSync';
 import {
   selectQueuedWrites,
@@ -11,7 +12,6 @@ import { spacing } from '../../theme';
 import { describeWrite } from '../../utils/describeWrite';
 import { formatInteger } from '../../utils/formatNumber';
 import { SyncFailureBanner } from './SyncFailureBanner';
-import { useFormatTimestamp } from './useFormatTimestamp';
 import { WriteList } from './WriteList';
 
 function describeSyncStatus(sync, queuedCount, unsavedCount) {

@@ -7,12 +7,12 @@ import {
   useConfirm,
 } from '../../components';
 import { removeWrites } from '../../controllers/syncController';
+import { useFormatTimestamp } from '../../hooks/useFormatTimestamp';
 import { useRunController } from '../../hooks/useRunController';
 import { selectUnsavedWrites } from '../../store/selectors';
 import { describeWrite } from '../../utils/describeWrite';
 import { getRejectionMessage } from '../../utils/errorMessages';
 import { formatCount } from '../../utils/formatNumber';
-import { useFormatTimestamp } from './useFormatTimestamp';
 import { WriteList } from './WriteList';
 
 const TITLE = 'Not saved';

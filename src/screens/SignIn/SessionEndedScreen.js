@@ -17,7 +17,7 @@ function describeQueue(writeCount, canSignInAgain) {
     : `${changes} will be discarded. Tell your supervisor what you did.`;
 }
 
-/** The warning between a refused token refresh and the sign-out that follows it. */
+/** The warning between a rejected token refresh and the sign-out that follows it. */
 export function SessionEndedScreen() {
   const runController = useRunController();
   const { endReason, isSigningIn } = useSelector(selectSession);

@@ -24,7 +24,7 @@ const MAX_LARGE_CODE_LENGTH = 8;
 
 export function AlarmCodeCard({ location, isInView }) {
   const canReveal = useSelector(selectCanRevealAlarmCode);
-  const { remainingSeconds, reveal, hide } = useAlarmCodeReveal(
+  const { remainingSeconds, revealCode, hideCode } = useAlarmCodeReveal(
     location.id,
     isInView,
   );
@@ -49,13 +49,13 @@ export function AlarmCodeCard({ location, isInView }) {
         label: `Hide · ${remainingSeconds} s`,
         accessibilityLabel: 'Hide alarm code',
         icon: 'eye-off-outline',
-        onPress: hide,
+        onPress: hideCode,
       }
     : {
         label: 'Reveal',
         accessibilityLabel: 'Reveal alarm code',
         icon: 'eye-outline',
-        onPress: reveal,
+        onPress: revealCode,
       };
   return (
     <Card style={styles.card}>

@@ -16,24 +16,24 @@ export function CashLoadTab({
 }) {
   const { id, status, cashLoadLines, cashLoadVersion } = assignment;
   const scrollViewRef = useRef(null);
-  const animated = !useReducedMotion();
+  const shouldAnimate = !useReducedMotion();
   const isInProgress = status === 'in_progress';
   const isBlocked = isInProgress && blockedAttemptCount > 0;
 
   // The banner about a changed load is at the top, and the note field at the end.
   useEffect(() => {
-    scrollViewRef.current.scrollTo({ y: 0, animated });
-  }, [cashLoadVersion, animated]);
+    scrollViewRef.current.scrollTo({ y: 0, animated: shouldAnimate });
+  }, [cashLoadVersion, shouldAnimate]);
 
   useEffect(() => {
     if (blockedAttemptCount === 0) {
       return undefined;
     }
     const frame = requestAnimationFrame(() =>
-      scrollViewRef.current.scrollToEnd({ animated }),
+      scrollViewRef.current.scrollToEnd({ animated: shouldAnimate }),
     );
     return () => cancelAnimationFrame(frame);
-  }, [blockedAttemptCount, animated]);
+  }, [blockedAttemptCount, shouldAnimate]);
 
   return (
     <ScreenScrollView ref={scrollViewRef} hasActionBar={hasActionBar}>

@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 import { Card, ListRow } from '../../components';
+import { useFormatTimestamp } from '../../hooks/useFormatTimestamp';
 import { selectHasQueuedWrite, selectUserName } from '../../store/selectors';
 import { joinParts } from '../../utils/formatText';
-import { useFormatTimestamp } from './useFormatTimestamp';
 
 /** Shows nothing for a stop that no user has changed. */
 export function HistoryCard({ assignment }) {

@@ -39,9 +39,12 @@ function selectHoursSummary(state, assignment, location) {
     };
   }
   const status = selectOpeningStatus(state, location);
-  const opensLater = status.state === 'closed' && status.interval !== null;
+  const isBeforeOpening = status.state === 'closed' && status.interval !== null;
   return {
-    text: joinParts(opensLater && 'Closed now', formatOpeningStatus(status)),
+    text: joinParts(
+      isBeforeOpening && 'Closed now',
+      formatOpeningStatus(status),
+    ),
     color: isFinishedStatus(assignment.status)
       ? 'text'
       : OPENING_STATE_COLORS[status.state],

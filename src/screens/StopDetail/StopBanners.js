@@ -5,6 +5,7 @@ import {
   dismissChangeNotices,
   removeWrites,
 } from '../../controllers/syncController';
+import { useFormatTimestamp } from '../../hooks/useFormatTimestamp';
 import { useRunController } from '../../hooks/useRunController';
 import {
   selectAssignmentNotice,
@@ -15,7 +16,6 @@ import {
 } from '../../store/selectors';
 import { describeWrite } from '../../utils/describeWrite';
 import { getRejectionMessage } from '../../utils/errorMessages';
-import { useFormatTimestamp } from './useFormatTimestamp';
 
 /** What the user must know before moving cash. Instructions and Cash Load both show it. */
 export function StopBanners({ assignment }) {
@@ -74,7 +74,7 @@ function joinLines(...lines) {
   return [...new Set(lines.filter(Boolean))].join('\n');
 }
 
-/** This phone's changes to the stop that the server refused. */
+/** This phone's changes to the stop that the server rejected. */
 function ConflictBanner({ writes }) {
   const runController = useRunController();
   return (
@@ -93,7 +93,7 @@ function ConflictBanner({ writes }) {
   );
 }
 
-/** A completion or skip from any phone that the server refused. It cannot be dismissed. */
+/** A completion or skip from any phone that the server rejected. It cannot be dismissed. */
 function RejectionBanner({ rejection, isFinished }) {
   const { userId, status, updatedAt, skipReason, discrepancyNote } = rejection;
   const formatTimestamp = useFormatTimestamp();

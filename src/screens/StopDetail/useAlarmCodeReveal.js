@@ -1,10 +1,10 @@
+import { MS_PER_SECOND } from '@dropline/domain';
 import { useEffect, useState } from 'react';
 import { logAlarmCodeReveal } from '../../controllers/alarmCodeController';
 import { useRunController } from '../../hooks/useRunController';
 import { useServices } from '../../hooks/useServices';
 
 export const REVEAL_DURATION_SECONDS = 30;
-const MS_PER_SECOND = 1000;
 
 /** A negative `elapsedMs` means that the clock was set back, which ends the reveal. */
 function getRemainingSeconds(elapsedMs) {
@@ -15,7 +15,7 @@ function getRemainingSeconds(elapsedMs) {
 }
 
 /**
- * Returns `{ remainingSeconds, reveal, hide }`. The code may show while
+ * Returns `{ remainingSeconds, revealCode, hideCode }`. The code may show while
  * `remainingSeconds` is above 0, which is only after its access log is stored
  * and until `isInView` turns false.
  */
@@ -45,12 +45,16 @@ export function useAlarmCodeReveal(locationId, isInView) {
     return () => clock.clearTimeout(timer);
   }, [clock, isRevealed]);
 
-  async function reveal() {
+  async function revealCode() {
     const { errorCode } = await runController(logAlarmCodeReveal(locationId));
     if (!errorCode) {
       setRemainingSeconds(REVEAL_DURATION_SECONDS);
     }
   }
 
-  return { remainingSeconds, reveal, hide: () => setRemainingSeconds(0) };
+  return {
+    remainingSeconds,
+    revealCode,
+    hideCode: () => setRemainingSeconds(0),
+  };
 }

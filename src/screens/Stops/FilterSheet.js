@@ -88,9 +88,14 @@ function ClearButton() {
 }
 
 function ShowStopsButton({ onPress }) {
-  const count = useSelector(state => selectFilteredAssignments(state).length);
+  const stopCount = useSelector(
+    state => selectFilteredAssignments(state).length,
+  );
   return (
-    <Button label={`Show ${formatCount(count, 'stop')}`} onPress={onPress} />
+    <Button
+      label={`Show ${formatCount(stopCount, 'stop')}`}
+      onPress={onPress}
+    />
   );
 }
 

@@ -70,9 +70,9 @@ export const StopRow = memo(function StopRowContent({ assignmentId }) {
             )}
           </Detail>
           <Detail icon="cash-multiple">{row.cashLoad}</Detail>
-          {row.waitingMark && (
+          {row.queuedLabel && (
             <Detail icon="cloud-upload-outline" tone="warning">
-              {row.waitingMark}
+              {row.queuedLabel}
             </Detail>
           )}
           {row.rejectionWarning && (

@@ -8,6 +8,7 @@ import {
   useAmountVisibility,
 } from '../../components';
 import { openDate } from '../../controllers/syncController';
+import { useFormatTimestamp } from '../../hooks/useFormatTimestamp';
 import {
   selectDateSyncedAt,
   selectDayProgress,
@@ -22,7 +23,7 @@ import {
   selectVisibleAssignments,
 } from '../../store/selectors';
 import { spacing } from '../../theme';
-import { formatDate, formatTimestamp } from '../../utils/formatDate';
+import { formatDate } from '../../utils/formatDate';
 import { formatCount } from '../../utils/formatNumber';
 import { ChangeNotices } from './ChangeNotices';
 
@@ -52,20 +53,19 @@ function ConnectionBanner({ style }) {
     ['server_error', 'storage_failed'].includes(selectSync(state).errorCode),
   );
   const syncedAt = useSelector(selectDateSyncedAt);
-  const waitingCount = useSelector(state => selectQueuedWrites(state).length);
-  const { timeZone } = useSelector(selectUser);
-  const today = useSelector(selectToday);
+  const queuedCount = useSelector(state => selectQueuedWrites(state).length);
+  const formatTimestamp = useFormatTimestamp();
   if (!syncedAt || !(isOffline || hasFailed)) {
     return null;
   }
   const cause = isOffline ? 'Offline' : 'Sync failed';
-  const time = formatTimestamp(syncedAt, timeZone, today);
+  const time = formatTimestamp(syncedAt);
   return (
     <Banner
       tone="warning"
       icon={isOffline ? 'cloud-off-outline' : 'cloud-alert-outline'}
       title={`${cause} – showing data synced at ${time}`}
-      detail={waitingCount > 0 && `${waitingCount} waiting`}
+      detail={queuedCount > 0 && `${queuedCount} waiting`}
       style={style}
     />
   );

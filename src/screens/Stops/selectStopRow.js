@@ -1,4 +1,4 @@
-import { getHoursOnDate } from '@dropline/domain';
+import { getHoursOnDate, isFinishedStatus } from '@dropline/domain';
 import {
   selectAssignment,
   selectAssignmentRejections,
@@ -71,7 +71,7 @@ export function selectStopRow(state, id) {
     ),
     ...selectHoursTexts(state, assignment, location),
     cashLoad: formatCashLoadSummary(assignment.cashLoadLines),
-    waitingMark: selectHasQueuedWrite(state, id) ? 'Waiting to sync' : null,
+    queuedLabel: selectHasQueuedWrite(state, id) ? 'Waiting to sync' : null,
     rejectionWarning: selectRejectionWarning(state, assignment),
   };
   const labelParts = [
@@ -88,6 +88,6 @@ export function selectStopRow(state, id) {
     location,
     label: labelParts.filter(Boolean).join(', '),
     isCurrent: id === selectCurrentAssignmentId(state),
-    isFinished: status === 'completed' || status === 'skipped',
+    isFinished: isFinishedStatus(status),
   };
 }

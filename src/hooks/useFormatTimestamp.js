@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
-import { selectToday, selectUser } from '../../store/selectors';
-import { formatTimestamp } from '../../utils/formatDate';
+import { selectToday, selectUser } from '../store/selectors';
+import { formatTimestamp } from '../utils/formatDate';
 
 /** Returns `formatTimestamp` bound to the user's time zone and today's date. */
 export function useFormatTimestamp() {
