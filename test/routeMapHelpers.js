@@ -40,6 +40,13 @@ export async function renderMap({
   return app;
 }
 
+/** Like `renderMap`, and then presses Optimize. */
+export async function renderPreview(options) {
+  const app = await renderMap(options);
+  await press('Optimize');
+  return app;
+}
+
 export async function selectDate(date) {
   await press('Stops', 'tab');
   await pickStopsDate(date);

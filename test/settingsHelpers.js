@@ -1,5 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { press, runAndFlush, renderAppWithQueuedWrites } from './renderApp';
+import {
+  press,
+  renderApp,
+  runAndFlush,
+  renderAppWithQueuedWrites,
+} from './renderApp';
+
+export async function openSettings(options) {
+  const app = await renderApp(options);
+  await press('Settings');
+  return app;
+}
 
 /** Queues the writes of `thunks` offline, and opens Settings, still offline. */
 export async function openSettingsWithQueue(thunks) {

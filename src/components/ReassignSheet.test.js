@@ -56,7 +56,7 @@ test('searches without case, accents or apostrophes', async () => {
   expect(getCollectorLabels()).toEqual(['Zoë O’Brien, 0 stops left']);
 });
 
-test('says so when no collector matches', async () => {
+test('shows a message when no collector matches', async () => {
   await renderReassignSheet();
 
   await enterText('Search collectors', 'nobody');

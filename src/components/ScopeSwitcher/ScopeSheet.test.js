@@ -185,7 +185,7 @@ describe('search', () => {
     expect(getEntryNames()).toEqual(['Zoë O’Neil']);
   });
 
-  test('says so when nothing matches', async () => {
+  test('shows a message when nothing matches', async () => {
     await renderSwitcher({ users });
 
     await enterText('Search collectors', 'xyz');

@@ -108,7 +108,7 @@ test('keeps the auto-closed mark on a corrected break', async () => {
   expect(screen.getByText('Auto-closed after 12 h')).toBeOnTheScreen();
 });
 
-test.each(['', '   '])('refuses the note "%s"', async note => {
+test.each(['', '   '])('rejects the note "%s"', async note => {
   const app = await openEditSheet();
 
   await pickTime('End', '08:25');
@@ -125,7 +125,7 @@ test.each([
   ['10:30', 'A break can’t be in the future.'],
   ['09:05', 'That time overlaps another break.'],
 ])(
-  'refuses the end %s with "%s" and keeps the note',
+  'rejects the end %s with "%s" and keeps the note',
   async (time, expectedMessage) => {
     await openEditSheet({
       breaks: [buildBreak('08:15', '08:45'), buildBreak('09:00', '09:10')],
@@ -139,7 +139,7 @@ test.each([
   },
 );
 
-test('refuses an edit that is saved after the day has ended', async () => {
+test('rejects an edit that is saved after the day has ended', async () => {
   await openEditSheet();
 
   jest.setSystemTime(new Date(toTestTimestamp('00:01', TOMORROW)));

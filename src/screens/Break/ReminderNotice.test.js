@@ -56,7 +56,7 @@ test('removes the notice once notifications are allowed', async () => {
   expect(screen.queryByText('Notifications are off')).toBeNull();
 });
 
-test('says so when the system settings do not open', async () => {
+test('shows a message when the system settings do not open', async () => {
   const app = await openLunch(EXACT);
   jest
     .spyOn(app.services.linking, 'openSettings')

@@ -89,7 +89,7 @@ test('finds a name whatever its case, accents and apostrophes', async () => {
   expect(getListedNames()).toEqual(['Zoë O’Neil']);
 });
 
-test('says so when no name matches', async () => {
+test('shows a message when no name matches', async () => {
   await openPicker();
 
   await enterText('Search people', 'xyz');

@@ -149,7 +149,7 @@ describe('when someone else deletes the open contact', () => {
     return app;
   }
 
-  test('says so', async () => {
+  test('shows a warning', async () => {
     await renderDeletedContact();
 
     expect(

@@ -20,13 +20,13 @@ test('groups contacts by role and omits empty roles', async () => {
   ]);
 });
 
-test('says so when the location has no contacts', async () => {
+test('shows a message when the location has no contacts', async () => {
   await renderContacts([]);
 
   expect(screen.getByText('No contacts yet.')).toBeOnTheScreen();
 });
 
-test('says so when the location is removed while open', async () => {
+test('shows a message when the location is removed while open', async () => {
   const { server, sync } = await renderContacts([buildContact()]);
   server.deleteAssignment('stop-1');
 

@@ -47,7 +47,7 @@ test('shows the day of the chosen collector', async () => {
   expect(screen.getByRole('button', { name: 'Optimize' })).toBeOnTheScreen();
 });
 
-test('limits the pins and says so', async () => {
+test('limits the pins and shows a notice', async () => {
   await renderEveryone(MAX_PIN_COUNT + 10);
 
   expect(getPins()).toHaveLength(MAX_PIN_COUNT);

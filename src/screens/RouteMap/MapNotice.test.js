@@ -91,7 +91,7 @@ describe('a denied permission', () => {
     expect(services.linking.opened).toEqual(['settings']);
   });
 
-  test('says so when the settings cannot open', async () => {
+  test('shows a message when the settings cannot open', async () => {
     const { services } = await renderMap({ geolocation: DENIED });
     jest
       .spyOn(services.linking, 'openSettings')

@@ -44,15 +44,22 @@ describe('the drawer', () => {
     expect(screen.queryByRole('button', { name: 'Optimize' })).toBeNull();
   });
 
-  test('expands and collapses from its header', async () => {
+  test('expands from its header', async () => {
     await renderMap({ records });
 
     await press('Expand list');
+
     expect(
       screen.getByRole('button', { name: 'Collapse list' }),
     ).toBeExpanded();
+  });
+
+  test('collapses from its header', async () => {
+    await renderMap({ records });
+    await press('Expand list');
 
     await press('Collapse list');
+
     expect(screen.getByRole('button', { name: 'Expand list' })).toBeCollapsed();
   });
 
@@ -96,14 +103,22 @@ describe('dragging', () => {
     expect(getStoredOrder(server)).toEqual(['stop-3', 'stop-1', 'stop-2']);
   });
 
-  test('works offline and uploads on reconnect', async () => {
+  test('works offline', async () => {
     const app = await renderMap({ records });
     await app.goOffline();
 
     await dragRow(0, 1);
+
     expect(getPins()).toEqual(['1 stop-2', '2 stop-1', '3 stop-3']);
+  });
+
+  test('uploads an offline order on reconnect', async () => {
+    const app = await renderMap({ records });
+    await app.goOffline();
+    await dragRow(0, 1);
 
     await app.goOnline();
+
     expect(getStoredOrder(app.server)).toEqual(['stop-2', 'stop-1', 'stop-3']);
   });
 

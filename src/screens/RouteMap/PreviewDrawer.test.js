@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { buildAssignment, buildLocation } from '../../../test/factories';
+import { screen } from '@testing-library/react-native';
+import { buildLocation } from '../../../test/factories';
 import { advanceAppTime, press, runAndFlush } from '../../../test/renderApp';
 import {
   buildRouteRecords,
@@ -7,29 +7,17 @@ import {
   getRow,
   getStoredOrder,
   renderMap,
+  renderPreview,
 } from '../../../test/routeMapHelpers';
-import { runOnOtherDevice } from '../../../test/testDevice';
+import { signOutFromSettings } from '../../../test/settingsHelpers';
+import { queryButton } from '../../../test/stopDetailHelpers';
 import { REQUEST_TIMEOUT_MS } from '../../api/createApiClient';
-import {
-  skipAssignment,
-  startAssignment,
-} from '../../controllers/assignmentController';
+import { startAssignment } from '../../controllers/assignmentController';
 
 const CURRENT_PINS = ['1 stop-3', '2 stop-1', '3 stop-4', '4 stop-2'];
 const FAILURE_MESSAGE = "Couldn't optimize – try again.";
-const OUTDATED_MESSAGE = 'The pending stops changed. Optimize again.';
 const HOURS_SWITCH = 'Follow opening hours';
 const TUESDAY = 2;
-
-async function renderPreview(options) {
-  const app = await renderMap(options);
-  await press('Optimize');
-  return app;
-}
-
-function queryApplyButton() {
-  return screen.queryByRole('button', { name: 'Apply' });
-}
 
 describe('while optimizing', () => {
   test('shows progress and locks the order', async () => {
@@ -147,7 +135,7 @@ describe('the preview', () => {
     await renderPreview({ records: buildRouteRecords([1, 2, 3]) });
 
     expect(screen.getByText('Already the best order')).toBeOnTheScreen();
-    expect(queryApplyButton()).toBeNull();
+    expect(queryButton('Apply')).toBeNull();
   });
 
   test('replaces the tab bar until it closes', async () => {
@@ -163,12 +151,7 @@ describe('the preview', () => {
     await renderPreview();
     await press('Settings');
 
-    await press('Sign out');
-    await runAndFlush(() =>
-      fireEvent.press(
-        screen.getAllByRole('button', { name: 'Sign out' }).at(-1),
-      ),
-    );
+    await signOutFromSettings();
 
     expect(
       screen.getByRole('button', { name: 'Sign in with your organization' }),
@@ -207,7 +190,7 @@ describe('the preview', () => {
     await press('Apply');
 
     expect(screen.getByText(/^Couldn’t save on this phone/)).toBeOnTheScreen();
-    expect(queryApplyButton()).toBeEnabled();
+    expect(queryButton('Apply')).toBeEnabled();
   });
 });
 
@@ -236,7 +219,7 @@ describe('Follow opening hours', () => {
 
     await press(HOURS_SWITCH, 'switch');
 
-    expect(queryApplyButton()).toBeDisabled();
+    expect(queryButton('Apply')).toBeDisabled();
   });
 
   test('returns to the previewed setting when its request fails', async () => {
@@ -257,48 +240,6 @@ describe('Follow opening hours', () => {
     await press('Cancel');
     await runAndFlush(deliverResponse);
 
-    expect(queryApplyButton()).toBeNull();
-  });
-});
-
-describe('a change before Apply', () => {
-  test.each([
-    [
-      'skipped',
-      server => runOnOtherDevice(server, [skipAssignment('stop-1', 'Closed')]),
-    ],
-    ['removed', server => server.deleteAssignment('stop-1')],
-    [
-      'added',
-      server =>
-        server.putRecords({
-          locations: [buildLocation(5)],
-          assignments: [buildAssignment(5)],
-        }),
-    ],
-    [
-      'relocated',
-      server =>
-        server.putRecords({ locations: [buildLocation(1, { lat: 40 })] }),
-    ],
-  ])('discards the preview when a pending stop is %s', async (_, change) => {
-    const app = await renderPreview();
-
-    await change(app.server);
-    await app.sync();
-
-    expect(screen.getByText(OUTDATED_MESSAGE)).toBeOnTheScreen();
-    expect(queryApplyButton()).toBeNull();
-  });
-
-  test('keeps the preview when only instructions change', async () => {
-    const app = await renderPreview();
-
-    app.server.putRecords(
-      buildRouteRecords(undefined, { instructions: 'Use the side door.' }),
-    );
-    await app.sync();
-
-    expect(queryApplyButton()).toBeOnTheScreen();
+    expect(queryButton('Apply')).toBeNull();
   });
 });

@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderApp } from '../../../test/renderApp';
+import { press } from '../../../test/renderApp';
+import { openSettings } from '../../../test/settingsHelpers';
 import { darkColors } from '../../theme/colors';
-
-async function openSettings(options) {
-  const app = await renderApp(options);
-  await press('Settings');
-  return app;
-}
 
 test.each([
   ['dana', 'Dana Reyes', 'Collector · Prairie State Gaming'],
@@ -38,9 +33,8 @@ test('applies the chosen appearance at once', async () => {
   });
 });
 
-test('keeps the appearance and Hide cash amounts after a restart', async () => {
+test('keeps the appearance after a restart', async () => {
   const app = await openSettings();
-  await press('Hide cash amounts', 'switch');
   await press('Appearance: System');
   await press('Dark', 'radio');
 
@@ -48,9 +42,18 @@ test('keeps the appearance and Hide cash amounts after a restart', async () => {
   await press('Settings');
 
   expect(
-    screen.getByRole('switch', { name: 'Hide cash amounts' }),
-  ).toBeChecked();
-  expect(
     screen.getByRole('button', { name: 'Appearance: Dark' }),
   ).toBeOnTheScreen();
+});
+
+test('keeps Hide cash amounts after a restart', async () => {
+  const app = await openSettings();
+  await press('Hide cash amounts', 'switch');
+
+  await app.restart();
+  await press('Settings');
+
+  expect(
+    screen.getByRole('switch', { name: 'Hide cash amounts' }),
+  ).toBeChecked();
 });

@@ -2,20 +2,17 @@ import { screen } from '@testing-library/react-native';
 import { toTestTimestamp } from '../../../test/breakHelpers';
 import { TOMORROW } from '../../../test/factories';
 import { createApiError } from '../../../test/fakes/createFakeConnection';
-import { press, renderApp, runAndFlush } from '../../../test/renderApp';
-import { openSettingsWithQueue } from '../../../test/settingsHelpers';
+import { press, runAndFlush } from '../../../test/renderApp';
+import {
+  openSettings,
+  openSettingsWithQueue,
+} from '../../../test/settingsHelpers';
 import { logAlarmCodeReveal } from '../../controllers/alarmCodeController';
 import {
   setLineDone,
   skipAssignment,
   startAssignment,
 } from '../../controllers/assignmentController';
-
-async function openSettings() {
-  const app = await renderApp();
-  await press('Settings');
-  return app;
-}
 
 describe('status', () => {
   test('shows the time of the sync after Sync now', async () => {
@@ -109,13 +106,27 @@ describe('queued writes', () => {
     expect(screen.queryByText('Started Location 1')).toBeNull();
     expect(screen.getByText('Up to date')).toBeOnTheScreen();
   });
+});
 
-  test('shows 5 rows of 300 and the rest in a virtualized sheet', async () => {
-    await openSettingsWithQueue(
+describe('300 queued writes', () => {
+  function openSettingsWithLongQueue() {
+    return openSettingsWithQueue(
       Array.from({ length: 300 }, () => logAlarmCodeReveal('location-1')),
     );
-    const getRowCount = () => screen.getAllByText(/^Viewed the alarm/).length;
+  }
+
+  function getRowCount() {
+    return screen.getAllByText(/^Viewed the alarm/).length;
+  }
+
+  test('show as 5 rows', async () => {
+    await openSettingsWithLongQueue();
+
     expect(getRowCount()).toBe(5);
+  });
+
+  test('open in a virtualized sheet', async () => {
+    await openSettingsWithLongQueue();
 
     await press('Show all 300 changes');
 

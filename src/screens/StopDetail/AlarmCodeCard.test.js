@@ -48,7 +48,7 @@ test.each([
   ['on opening Contacts', () => press('Manage contacts')],
   ['when the app is inactive', app => app.setAppState('inactive')],
   ['in the background', app => app.setAppState('background')],
-])('masks the code %s', async (title, action) => {
+])('masks the code %s', async (_, action) => {
   const app = await renderRevealedCode();
   expect(isCodeInViewTree()).toBe(true);
 
@@ -69,7 +69,7 @@ test('keeps the code masked on returning to the foreground', async () => {
 test.each([
   ['30 s passed without a timer firing', 30_000],
   ['the clock is set back', -MS_PER_HOUR],
-])('masks the code when %s', async (title, skewMs) => {
+])('masks the code when %s', async (_, skewMs) => {
   const { services } = await renderRevealedCode();
   services.clock.skewMs = skewMs;
 
@@ -147,7 +147,7 @@ describe('while the log is being stored', () => {
   });
 });
 
-test('says so when the location has no code', async () => {
+test('shows a message when the location has no code', async () => {
   await renderLocationTab({ location: { alarmCode: null } });
 
   expect(screen.getByText('No alarm code for this location.')).toBeVisible();

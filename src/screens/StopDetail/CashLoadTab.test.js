@@ -51,7 +51,7 @@ test('names the unit on each coin line when rolls and bags are mixed', async () 
   expect(screen.getByText('2 bags of $0.25')).toBeOnTheScreen();
 });
 
-test('says so when the stop has no cash load', async () => {
+test('shows a message when the stop has no cash load', async () => {
   await renderCashLoad([]);
 
   expect(screen.getByRole('heading', { name: 'No cash load' })).toBeVisible();
@@ -77,7 +77,7 @@ test('masks the total and the line values when amounts are hidden', async () => 
   expect(screen.queryByText(/\$2,0/)).toBeNull();
 });
 
-test('counts a ticked line as done', async () => {
+test('counts a pressed line as done', async () => {
   await renderStartedStop();
 
   await press(/^Cassette A/, 'checkbox');
@@ -85,7 +85,7 @@ test('counts a ticked line as done', async () => {
   expect(screen.getByText('1 of 2 done')).toBeOnTheScreen();
 });
 
-test('unticks a line on a second press', async () => {
+test('marks a line as not done on a second press', async () => {
   await renderStartedStop();
   await press(/^Cassette A/, 'checkbox');
 
@@ -94,7 +94,7 @@ test('unticks a line on a second press', async () => {
   expect(getLine(/^Cassette A/)).not.toBeChecked();
 });
 
-test('keeps an offline tick after a restart', async () => {
+test('keeps a line marked done offline after a restart', async () => {
   const { goOffline, restart } = await renderStartedStop();
   await goOffline();
   await press(/^Cassette A/, 'checkbox');
@@ -107,7 +107,7 @@ test('keeps an offline tick after a restart', async () => {
 });
 
 // A host element gets a new props object each time its component renders.
-test('renders neither the other lines nor the header again after a tick', async () => {
+test('renders neither the other lines nor the header again when a line is marked done', async () => {
   await renderStartedStop();
   const getTab = () => screen.getByRole('tab', { name: 'Cash Load' });
   const lineProps = getLine(/^Coin Hopper/).props;
@@ -120,7 +120,7 @@ test('renders neither the other lines nor the header again after a tick', async 
 });
 
 describe('a blocked completion', () => {
-  test('names the lines that are not ticked', async () => {
+  test('names the lines that are not done', async () => {
     await renderStartedStop();
     await press(/^Cassette A/, 'checkbox');
 
@@ -138,7 +138,7 @@ describe('a blocked completion', () => {
     expect(screen.getByLabelText('Discrepancy note')).toBeOnTheScreen();
   });
 
-  test('loses its error once every line is ticked', async () => {
+  test('loses its error once every line is done', async () => {
     await renderStartedStop();
     await press(/^Cassette A/, 'checkbox');
     await press('Complete');
@@ -164,7 +164,7 @@ describe('when the back office changes the load', () => {
     expect(screen.getByText('The cash load changed')).toBeOnTheScreen();
   });
 
-  test('shows the changed line as not ticked', async () => {
+  test('shows the changed line as not done', async () => {
     const app = await renderStartedStop();
     await press(/^Cassette A/, 'checkbox');
 

@@ -27,7 +27,7 @@ test('shows the instructions, special notes and access notes', async () => {
   expect(screen.getByText('Park behind the kitchen.')).toBeOnTheScreen();
 });
 
-test('says so when the stop has no instructions', async () => {
+test('shows a message when the stop has no instructions', async () => {
   await renderInstructions({ assignment: { instructions: null } });
 
   expect(screen.getByText('No instructions for this stop.')).toBeOnTheScreen();

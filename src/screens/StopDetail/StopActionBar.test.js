@@ -34,7 +34,7 @@ function moveToNextDay({ sync }) {
   return sync();
 }
 
-test('completes a routine stop with Start Stop, its ticks and Complete', async () => {
+test('completes a routine stop with Start Stop, its checkboxes and Complete', async () => {
   const { getServerAssignment } = await renderStopDetail();
 
   await press('Start Stop');
@@ -139,9 +139,14 @@ describe('starting a stop of a future date', () => {
     return app;
   }
 
-  test('starts it after a confirmation that names the date', async () => {
-    const { getServerAssignment } = await startFutureStop();
+  test('names the date in a confirmation', async () => {
+    await startFutureStop();
+
     expect(screen.getByText('It is planned for Wed, Jan 13.')).toBeVisible();
+  });
+
+  test('starts it after the confirmation', async () => {
+    const { getServerAssignment } = await startFutureStop();
 
     await press('Start now');
 

@@ -27,7 +27,7 @@ async function startFirstStop() {
   await press('Start Stop');
 }
 
-const tickCassette = () => press(/^Cassette A/, 'checkbox');
+const markCassetteDone = () => press(/^Cassette A/, 'checkbox');
 
 test('a download renders only the row whose stop changed', async () => {
   const { server, sync, listRenderedRows } = await renderStops();
@@ -50,21 +50,21 @@ test('Start renders only its row', async () => {
   expect(await listRenderedRows(startFirstStop)).toEqual([1]);
 });
 
-test('a tick renders no row that already waits to sync', async () => {
+test('a line update renders no row that already waits to sync', async () => {
   const { goOffline, listRenderedRows } = await renderStops();
   await goOffline();
   await startFirstStop();
 
-  expect(await listRenderedRows(tickCassette)).toEqual([]);
+  expect(await listRenderedRows(markCassetteDone)).toEqual([]);
 });
 
-test('a tick does not render the header of Stops', async () => {
+test('a line update does not render the header of Stops', async () => {
   const renderProgress = jest.spyOn(dayProgressBarModule, 'DayProgressBar');
   await renderApp();
   await startFirstStop();
   renderProgress.mockClear();
 
-  await tickCassette();
+  await markCassetteDone();
 
   expect(renderProgress).not.toHaveBeenCalled();
 });
@@ -72,7 +72,7 @@ test('a tick does not render the header of Stops', async () => {
 test('Complete renders only its row and the next stop’s', async () => {
   const { listRenderedRows } = await renderStops();
   await startFirstStop();
-  await tickCassette();
+  await markCassetteDone();
   await press(/^Coin Hopper/, 'checkbox');
 
   expect(await listRenderedRows(() => press('Complete'))).toEqual([1, 2]);
