@@ -47,7 +47,7 @@ export async function captureState(
   const server = await createDemoServer();
   const phone = await createDemoPhone({ browser, server });
   const findings = [];
-  if (!state.logsErrors) {
+  if (!state.hasConsoleErrors) {
     collectConsoleProblems(phone.page, findings);
   }
 

@@ -8,7 +8,7 @@ import { recordDemoWork } from '../../dev/demoData/recordDemoWork.js';
 import { createFakeServer } from '../../dev/fakeServer/createFakeServer.js';
 import { signInToFakeServer } from '../../dev/signIn/signInToFakeServer.js';
 
-export const TODAY = '2027-01-12';
+const TODAY = '2027-01-12';
 export const YESTERDAY = addDays(TODAY, -1);
 const START_MS = Date.parse(`${TODAY}T12:42:00-06:00`);
 

@@ -6,7 +6,7 @@
  * @property {(server) => unknown} [prepare] Changes the demo server before launch.
  * @property {(phone, server) => Promise} [open] The steps after the first sync.
  * @property {string | RegExp} text Proves that the state was reached, and is scrolled into view.
- * @property {boolean} [logsErrors] Whether console errors are part of the state.
+ * @property {boolean} [hasConsoleErrors] Whether console errors are part of the state.
  */
 
 /** @param {State} state */

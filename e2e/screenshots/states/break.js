@@ -4,31 +4,31 @@ const MORNING_BREAK = {
   note: 'Forgot to end it',
 };
 
-const openBreak = phone => phone.tapTab('Break');
+const openBreakTab = phone => phone.tapTab('Break');
 const addMorningBreak = server => server.addBreak(MORNING_BREAK);
 
 async function openEditSheet(phone) {
-  await openBreak(phone);
+  await openBreakTab(phone);
   await phone.tap(/^Edit break/);
 }
 
 async function openUserPicker(phone) {
-  await openBreak(phone);
+  await openBreakTab(phone);
   await phone.tap(/^Show breaks for/);
 }
 
-function addCrewBreaks(server) {
+function addTeamBreaks(server) {
   server.addBreak({ ...MORNING_BREAK, userId: 'marcus' });
   server.addBreak({ ageMinutes: 12, userId: 'marcus' });
   server.addBreak({ ageMinutes: 60, durationMinutes: 41, userId: 'tom' });
 }
 
 export const BREAK_STATES = [
-  { name: 'no-breaks', open: openBreak, text: '30 min left today' },
+  { name: 'no-breaks', open: openBreakTab, text: '30 min left today' },
   {
     name: 'working',
     prepare: addMorningBreak,
-    open: openBreak,
+    open: openBreakTab,
     text: 'Working',
   },
   {
@@ -38,13 +38,13 @@ export const BREAK_STATES = [
       addMorningBreak(server);
       server.addBreak({ ageMinutes: 8 });
     },
-    open: openBreak,
+    open: openBreakTab,
     text: 'On lunch',
   },
   {
     name: 'over-allowance',
     prepare: server => server.addBreak({ ageMinutes: 37 }),
-    open: openBreak,
+    open: openBreakTab,
     text: 'On lunch',
   },
   {
@@ -68,14 +68,14 @@ export const BREAK_STATES = [
   {
     name: 'auto-closed',
     prepare: server => server.addBreak({ ageMinutes: 740 }),
-    open: openBreak,
+    open: openBreakTab,
     text: 'Auto-closed after 12 h',
   },
   {
     name: 'notifications-denied',
     controls: { notificationPermission: 'denied' },
     async open(phone) {
-      await openBreak(phone);
+      await openBreakTab(phone);
       await phone.tap('Start lunch');
     },
     text: 'Turn on',
@@ -83,14 +83,14 @@ export const BREAK_STATES = [
   {
     name: 'user-picker',
     login: 'supervisor',
-    prepare: addCrewBreaks,
+    prepare: addTeamBreaks,
     open: openUserPicker,
     text: 'Show breaks for',
   },
   {
     name: 'another-user',
     login: 'supervisor',
-    prepare: addCrewBreaks,
+    prepare: addTeamBreaks,
     async open(phone) {
       await openUserPicker(phone);
       await phone.tap(/^Marcus Bell/, 'radio');

@@ -1,5 +1,5 @@
 import { applyLongContent } from '../demoServer.js';
-import { waitOutToast } from './steps.js';
+import { waitUntilToastCloses } from './steps.js';
 
 const startStop = server => server.startAssignment(3);
 const openMap = phone => phone.tapTab('Map');
@@ -106,7 +106,7 @@ export const MAP_STATES = [
     async open(phone) {
       await optimizeRoute(phone);
       await phone.tap('Apply');
-      await waitOutToast(phone, 'New order applied');
+      await waitUntilToastCloses(phone, 'New order applied');
       await phone.tap('Optimize');
     },
     text: 'Already the best order',

@@ -1,7 +1,7 @@
 export const RECOVERY_STATES = [
   {
     name: 'unexpected-error',
-    logsErrors: true,
+    hasConsoleErrors: true,
     // React throws when it renders an object as text.
     prepare: server =>
       Object.assign(server.getAssignment(3), { instructions: {} }),

@@ -1,16 +1,19 @@
 // Steps that the states of several screens share.
 
-export async function skipStop(phone, sequence) {
+// Longer than any toast is shown.
+const TOAST_TIMEOUT_MS = 7000;
+
+async function skipStop(phone, sequence) {
   await phone.openStop(sequence);
   await phone.tap('Skip');
   await phone.tap('No access', 'radio');
   await phone.tap('Skip stop');
-  await waitOutToast(phone, `Stop ${sequence} skipped`);
+  await waitUntilToastCloses(phone, `Stop ${sequence} skipped`);
 }
 
-export async function waitOutToast(phone, title) {
+export async function waitUntilToastCloses(phone, title) {
   await phone.waitForText(title);
-  await phone.jumpClock(7000);
+  await phone.jumpClock(TOAST_TIMEOUT_MS);
   await phone.runClock();
 }
 
@@ -24,5 +27,8 @@ export async function causeConflict(phone, server) {
   await queueSkip(phone);
   await server.completeAssignment(3);
   await phone.setControls({ isOffline: false });
-  await waitOutToast(phone, 'Stop already completed by another device.');
+  await waitUntilToastCloses(
+    phone,
+    'Stop already completed by another device.',
+  );
 }

@@ -1,6 +1,6 @@
 import { applyLongContent } from '../demoServer.js';
 
-function prepareCrew(server) {
+function prepareTeam(server) {
   server.addBreak({ ageMinutes: 12, userId: 'marcus' });
   return server.startAssignment(3);
 }
@@ -35,16 +35,16 @@ async function rejectCompletion(server) {
 }
 
 export const SUPERVISOR_STATES = [
-  { name: 'everyone', prepare: prepareCrew, text: 'Everyone' },
+  { name: 'everyone', prepare: prepareTeam, text: 'Everyone' },
   {
     name: 'switcher-by-collector',
-    prepare: prepareCrew,
+    prepare: prepareTeam,
     open: openSwitcher,
     text: 'Show stops for',
   },
   {
     name: 'switcher-by-route',
-    prepare: prepareCrew,
+    prepare: prepareTeam,
     open: openRoutes,
     text: 'Show stops for',
   },
@@ -52,7 +52,7 @@ export const SUPERVISOR_STATES = [
     name: 'switcher-long-content',
     prepare(server) {
       applyLongContent(server);
-      return prepareCrew(server);
+      return prepareTeam(server);
     },
     open: openSwitcher,
     text: 'Maximiliana',
