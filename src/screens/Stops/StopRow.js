@@ -70,6 +70,11 @@ export const StopRow = memo(function StopRowContent({ assignmentId }) {
             )}
           </Detail>
           <Detail icon="cash-multiple">{row.cashLoad}</Detail>
+          {row.discrepancyLabel && (
+            <Detail icon="note-alert-outline" tone="danger">
+              {row.discrepancyLabel}
+            </Detail>
+          )}
           {row.queuedLabel && (
             <Detail icon="cloud-upload-outline" tone="warning">
               {row.queuedLabel}

@@ -193,3 +193,12 @@ describe('sync marks', () => {
     ).toBeOnTheScreen();
   });
 });
+
+test('marks a stop that has a discrepancy note', async () => {
+  await renderAppWithQueuedWrites(
+    startAssignment('stop-1'),
+    completeAssignment('stop-1', 'The hopper is jammed'),
+  );
+
+  expect(queryRowText('Discrepancy noted')).toBeOnTheScreen();
+});

@@ -71,6 +71,7 @@ export function selectStopRow(state, id) {
     ),
     ...selectHoursTexts(state, assignment, location),
     cashLoad: formatCashLoadSummary(assignment.cashLoadLines),
+    discrepancyLabel: assignment.discrepancyNote ? 'Discrepancy noted' : null,
     queuedLabel: selectHasQueuedWrite(state, id) ? 'Waiting to sync' : null,
     rejectionWarning: selectRejectionWarning(state, assignment),
   };
