@@ -1,6 +1,6 @@
 const ACTION_TIMEOUT_MS = 20_000;
 // Longer than the interval in src/components/doubleTap.js.
-const TAP_INTERVAL_MS = 500;
+export const TAP_INTERVAL_MS = 500;
 
 export const PHONE_CONTEXT_OPTIONS = {
   viewport: { width: 390, height: 844 },
