@@ -1,6 +1,7 @@
 import { MS_PER_MINUTE } from '@dropline/domain';
 import { buildContact, buildRecords, buildUser } from '../../test/factories';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
+import { getServerStatuses, skipOffline } from '../../test/sessionHelpers';
 import {
   advanceTime,
   createTestServer,
@@ -13,7 +14,6 @@ import {
   selectVisibleAssignments,
 } from '../store/selectors';
 import { logAlarmCodeReveal } from './alarmCodeController';
-import { skipAssignment } from './assignmentController';
 import { addContact } from './contactController';
 import { signIn, signOut } from './sessionController';
 import { syncNow } from './syncController';
@@ -31,15 +31,6 @@ beforeEach(async () => {
 });
 
 const getSession = () => device.select(selectSession);
-const getServerStatuses = () =>
-  [...server.database.assignments.values()].map(({ status }) => status);
-
-async function skipOffline(...assignmentIds) {
-  await device.goOffline();
-  for (const assignmentId of assignmentIds) {
-    await device.run(skipAssignment(assignmentId, 'Closed'));
-  }
-}
 
 describe('sign-in', () => {
   test("reports the identity provider's access_denied as not authorized", async () => {
@@ -55,7 +46,7 @@ describe('sign-in', () => {
   });
 
   test('keeps the queue of an ended session when the new tokens cannot be stored', async () => {
-    await skipOffline('stop-1');
+    await skipOffline(device, 'stop-1');
     server.revokeSessions();
     await device.goOnline();
     jest
@@ -64,7 +55,7 @@ describe('sign-in', () => {
     await device.run(signIn());
     await device.run(signIn());
 
-    expect(getServerStatuses()[0]).toBe('skipped');
+    expect(getServerStatuses(server)[0]).toBe('skipped');
   });
 
   test('reports offline without opening the browser', async () => {
@@ -147,7 +138,7 @@ describe('launch', () => {
   });
 
   test('keeps the queue through a launch with a locked keychain', async () => {
-    await skipOffline('stop-1');
+    await skipOffline(device, 'stop-1');
     jest
       .spyOn(services.secureStore, 'get')
       .mockRejectedValueOnce(new Error('The keychain is locked'));
@@ -168,7 +159,7 @@ describe('launch', () => {
 
 describe('token refresh', () => {
   test('uploads 3 queued writes after a lost refresh response', async () => {
-    await skipOffline('stop-1', 'stop-2', 'stop-3');
+    await skipOffline(device, 'stop-1', 'stop-2', 'stop-3');
     server.expireAccessTokens();
     services.connection.loseNextResponse(/auth\/refresh/);
     await device.goOnline();
@@ -178,7 +169,11 @@ describe('token refresh', () => {
       status: 'signed_in',
       endReason: null,
     });
-    expect(getServerStatuses()).toEqual(['skipped', 'skipped', 'skipped']);
+    expect(getServerStatuses(server)).toEqual([
+      'skipped',
+      'skipped',
+      'skipped',
+    ]);
   });
 
   test('refreshes once for concurrent requests', async () => {
@@ -200,14 +195,14 @@ describe('token refresh', () => {
   });
 
   test('does not use new tokens that could not be stored', async () => {
-    await skipOffline('stop-1');
+    await skipOffline(device, 'stop-1');
     server.expireAccessTokens();
     jest
       .spyOn(services.secureStore, 'set')
       .mockRejectedValue(new Error('The keychain is locked'));
     await device.goOnline();
 
-    expect(getServerStatuses()[0]).toBe('pending');
+    expect(getServerStatuses(server)[0]).toBe('pending');
   });
 
   test('ends the session of a deactivated user, also after an offline restart', async () => {
@@ -225,13 +220,13 @@ describe('token refresh', () => {
   ])(
     'after a revoked session, a sign-in by %s the queue',
     async (description, userId, expectedStatus) => {
-      await skipOffline('stop-1');
+      await skipOffline(device, 'stop-1');
       server.revokeSessions();
       await device.goOnline();
       services.signInBrowser.userId = userId;
       await device.run(signIn());
 
-      expect(getServerStatuses()[0]).toBe(expectedStatus);
+      expect(getServerStatuses(server)[0]).toBe(expectedStatus);
       expect(device.select(selectQueuedWrites)).toEqual([]);
     },
   );

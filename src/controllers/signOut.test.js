@@ -1,4 +1,5 @@
 import { buildContact, buildRecords } from '../../test/factories';
+import { getServerStatuses, skipOffline } from '../../test/sessionHelpers';
 import {
   createTestServer,
   flushPromises,
@@ -6,7 +7,6 @@ import {
 } from '../../test/testDevice';
 import { selectSession } from '../store/selectors';
 import { logAlarmCodeReveal } from './alarmCodeController';
-import { skipAssignment } from './assignmentController';
 import { startLunch } from './breakController';
 import { prepareSignOut, signIn, signOut } from './sessionController';
 import { changeSettings } from './settingsController';
@@ -23,15 +23,6 @@ beforeEach(async () => {
 });
 
 const getSession = () => device.select(selectSession);
-const getServerStatuses = () =>
-  [...server.database.assignments.values()].map(({ status }) => status);
-
-async function skipOffline(...assignmentIds) {
-  await device.goOffline();
-  for (const assignmentId of assignmentIds) {
-    await device.run(skipAssignment(assignmentId, 'Closed'));
-  }
-}
 
 function getStoredEntryCount() {
   const { secureStore, encryptedCache, keyValueStorage } = services;
@@ -43,17 +34,17 @@ function getStoredEntryCount() {
 }
 
 test('uploads the queue first', async () => {
-  await skipOffline('stop-1');
+  await skipOffline(device, 'stop-1');
   services.connection.isOffline = false;
 
   expect(await device.run(prepareSignOut())).toMatchObject({
     queuedWriteCount: 0,
   });
-  expect(getServerStatuses()[0]).toBe('skipped');
+  expect(getServerStatuses(server)[0]).toBe('skipped');
 });
 
 test('counts the writes and reveals that remain', async () => {
-  await skipOffline('stop-1');
+  await skipOffline(device, 'stop-1');
   await device.run(logAlarmCodeReveal('location-1'));
 
   expect(await device.run(prepareSignOut())).toMatchObject({
@@ -63,7 +54,7 @@ test('counts the writes and reveals that remain', async () => {
 });
 
 test('leaves no stored entry', async () => {
-  await skipOffline('stop-1');
+  await skipOffline(device, 'stop-1');
   await device.run(changeSettings({ appearance: 'dark' }));
 
   await device.run(signOut());
@@ -131,11 +122,11 @@ test('finishes an interrupted sign-out at the next launch', async () => {
 });
 
 test("uploads nothing of the previous user's as the next user", async () => {
-  await skipOffline('stop-1');
+  await skipOffline(device, 'stop-1');
   await device.run(signOut());
   await device.goOnline();
   services.signInBrowser.userId = 'sam';
   await device.run(signIn());
 
-  expect(getServerStatuses()[0]).toBe('pending');
+  expect(getServerStatuses(server)[0]).toBe('pending');
 });
