@@ -1,10 +1,17 @@
 import { fileURLToPath } from 'node:url';
-import { transformWithOxc } from 'vite';
-import { compileWorklets } from './compileWorklets.js';
+import { normalizePath, transformWithOxc } from 'vite';
+import {
+  REACT_COMPILER_PLUGIN,
+  WORKLETS_PLUGIN,
+  runBabelPlugin,
+} from './runBabelPlugin.js';
 
 const PREVIEW_DIRECTORY = fileURLToPath(new URL('.', import.meta.url));
 export const PROJECT_DIRECTORY = fileURLToPath(
   new URL('../..', import.meta.url),
+);
+const APP_DIRECTORY = normalizePath(
+  fileURLToPath(new URL('../../src/', import.meta.url)),
 );
 
 // `.web.js` selects the libraries' own web builds. The project has no such file.
@@ -13,7 +20,7 @@ const REACT_NATIVE_PACKAGE_PATTERN = /node_modules\/@?react-native-(?!web\/)/;
 const WORKLET_PATTERN =
   /['"]worklet['"]|from ['"]react-native-(reanimated|gesture-handler)['"]/;
 
-/** Does the part of Metro's work that Vite lacks: JSX in `.js` files, and worklets. */
+/** Does the part of Metro's work that Vite lacks: React Compiler, JSX in `.js` files, and worklets. */
 const reactNativePlugin = {
   name: 'react-native-syntax',
   enforce: 'pre',
@@ -25,9 +32,17 @@ const reactNativePlugin = {
     if (!filename.endsWith('.js') || !isReactNativeSource) {
       return null;
     }
-    const result = await transformWithOxc(source, filename, { lang: 'jsx' });
+    const compiledSource = filename.startsWith(APP_DIRECTORY)
+      ? await runBabelPlugin(REACT_COMPILER_PLUGIN, source, filename)
+      : source;
+    const result = await transformWithOxc(compiledSource, filename, {
+      lang: 'jsx',
+    });
     const { code, map } = WORKLET_PATTERN.test(source)
-      ? { code: await compileWorklets(result.code, filename), map: null }
+      ? {
+          code: await runBabelPlugin(WORKLETS_PLUGIN, result.code, filename),
+          map: null,
+        }
       : result;
     return { code, map };
   },

@@ -24,7 +24,7 @@ export function Button({
   label,
   accessibilityLabel = label,
   variant = 'primary',
-  isCompact = variant === 'text',
+  isCompact = false,
   icon,
   trailingIcon,
   isLoading = false,
@@ -35,6 +35,7 @@ export function Button({
   assertLabel('Button', label);
   const colors = useColors();
   const hasIcons = !useIsLargeText();
+  const isShort = isCompact || variant === 'text';
   const { background, content } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -44,7 +45,7 @@ export function Button({
       onPress={onPress}
       style={[
         styles.button,
-        isCompact && styles.compact,
+        isShort && styles.compact,
         variant === 'text' && styles.textOnly,
         { backgroundColor: colors[background] },
         isDisabled && styles.disabled,
@@ -56,7 +57,7 @@ export function Button({
         <Icon name={icon} size={20} color={content} />
       )}
       <Text
-        variant={isCompact ? 'bodyStrong' : 'rowTitle'}
+        variant={isShort ? 'bodyStrong' : 'rowTitle'}
         color={content}
         align="center"
         style={styles.label}

@@ -17,18 +17,16 @@ export function Touchable({
 }) {
   const isPendingRef = useRef(false);
 
-  async function runAction(event) {
+  function runAction(event) {
     recordTap(event);
     const result = onPress();
-    if (typeof result?.then !== 'function') {
+    if (typeof result?.finally !== 'function') {
       return;
     }
     isPendingRef.current = true;
-    try {
-      await result;
-    } finally {
+    result.finally(() => {
       isPendingRef.current = false;
-    }
+    });
   }
 
   function handlePress(event) {

@@ -10,6 +10,8 @@ import { useServices } from './useServices';
  * returning to the foreground.
  */
 export function useNow(intervalMs = MS_PER_MINUTE, originMs = 0) {
+  // React Compiler would cache the result of `clock.now()`.
+  'use no memo';
   const { clock } = useServices();
   const offsetMs = useSelector(selectClockOffsetMs);
   const isAppActive = useSelector(selectIsAppActive);

@@ -97,11 +97,10 @@ export function useBreakForm(breakRecord) {
     return !result.errorCode;
   }
 
+  const errorTarget = ERROR_TARGETS[errorCode] ?? 'form';
   return {
     values,
-    errors: errorCode
-      ? { [ERROR_TARGETS[errorCode] ?? 'form']: getErrorMessage(errorCode) }
-      : {},
+    errors: errorCode ? { [errorTarget]: getErrorMessage(errorCode) } : {},
     changedTimeFields,
     isDirty: changedTimeFields.length > 0 || values.note.trim() !== '',
     setValue,

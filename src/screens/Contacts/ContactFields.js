@@ -5,11 +5,15 @@ import { CONTACT_ROLE_LABELS } from '../../utils/labels';
 
 /** `ref` gets `focusFirstError(errors)`, which also scrolls that field into view. */
 export function ContactFields({ ref, fields, errors, onChange }) {
+  const nameRef = useRef(null);
+  const phoneRef = useRef(null);
+  const emailRef = useRef(null);
+  const notesRef = useRef(null);
   const inputRefs = {
-    name: useRef(null),
-    phone: useRef(null),
-    email: useRef(null),
-    notes: useRef(null),
+    name: nameRef,
+    phone: phoneRef,
+    email: emailRef,
+    notes: notesRef,
   };
 
   useImperativeHandle(ref, () => ({

@@ -68,9 +68,9 @@ export function ContactFormScreen({ route }) {
     }
   }
 
-  async function confirmAndDelete() {
+  async function confirmAndDelete({ name }) {
     const isConfirmed = await confirm({
-      title: `Delete ${contact.name}?`,
+      title: `Delete ${name}?`,
       message: 'This removes the contact for everyone who visits the location.',
       confirmLabel: 'Delete',
       isDestructive: true,
@@ -115,7 +115,7 @@ export function ContactFormScreen({ route }) {
             label="Delete contact"
             variant="dangerTonal"
             icon="trash-can-outline"
-            onPress={confirmAndDelete}
+            onPress={() => confirmAndDelete(contact)}
           />
         )}
       </ScreenScrollView>

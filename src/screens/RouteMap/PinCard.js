@@ -19,6 +19,12 @@ import { describeHours } from './describeStop';
 /** Light enough to leave the selected pin in view. */
 const BACKDROP_OPACITY = 0.15;
 
+function selectOtherUserName(state, userId) {
+  return userId === selectUser(state)?.id
+    ? undefined
+    : selectUserById(state, userId)?.name;
+}
+
 /** The card of the selected stop. It closes by itself if that stop leaves the map. */
 export function PinCard({ assignmentId, onClose }) {
   const navigation = useNavigation();
@@ -32,9 +38,7 @@ export function PinCard({ assignmentId, onClose }) {
     selectLocation(state, assignment?.locationId),
   );
   const otherCollectorName = useSelector(state =>
-    assignment?.collectorId === selectUser(state)?.id
-      ? undefined
-      : selectUserById(state, assignment?.collectorId)?.name,
+    selectOtherUserName(state, assignment?.collectorId),
   );
 
   const isRemoved = assignmentId !== null && !assignment;

@@ -2,24 +2,25 @@ import { screen } from '@testing-library/react-native';
 import { buildAssignment } from '../../../test/factories';
 import { enterText, press, renderApp } from '../../../test/renderApp';
 import { openStop } from '../../../test/stopDetailHelpers';
-import * as sequenceBadgeModule from '../../components/SequenceBadge';
 import * as dayProgressBarModule from './DayProgressBar';
 
 afterEach(() => jest.restoreAllMocks());
 
-/** Renders the app. `listRenderedRows(action)` returns the rows that `action` renders. */
-async function renderStops(options) {
-  const renderBadge = jest.spyOn(sequenceBadgeModule, 'SequenceBadge');
-  const app = await renderApp(options);
+// A host element gets a new props object each time its component renders.
+function getRowProps() {
+  return screen
+    .getAllByLabelText(/^Stop \d+,/, { includeHiddenElements: true })
+    .map(row => row.props);
+}
 
-  async function listRenderedRows(action) {
-    renderBadge.mockClear();
-    await action();
-    const sequences = renderBadge.mock.calls.map(([props]) => props.sequence);
-    return [...new Set(sequences)].sort();
-  }
-
-  return { ...app, listRenderedRows };
+/** Returns the sequence numbers of the rows that `action` renders. */
+async function listRenderedRows(action) {
+  const previousProps = getRowProps();
+  await action();
+  return getRowProps()
+    .filter(props => !previousProps.includes(props))
+    .map(props => Number(props.accessibilityLabel.match(/\d+/)[0]))
+    .sort();
 }
 
 async function startFirstStop() {
@@ -30,7 +31,7 @@ async function startFirstStop() {
 const markCassetteDone = () => press(/^Cassette A/, 'checkbox');
 
 test('a download renders only the row whose stop changed', async () => {
-  const { server, sync, listRenderedRows } = await renderStops();
+  const { server, sync } = await renderApp();
   server.putRecords({
     assignments: [buildAssignment(2, { cashLoadLines: [] })],
   });
@@ -39,19 +40,19 @@ test('a download renders only the row whose stop changed', async () => {
 });
 
 test('an unchanged download renders no row for a supervisor', async () => {
-  const { sync, listRenderedRows } = await renderStops({ userId: 'sam' });
+  const { sync } = await renderApp({ userId: 'sam' });
 
   expect(await listRenderedRows(sync)).toEqual([]);
 });
 
 test('Start renders only its row', async () => {
-  const { listRenderedRows } = await renderStops();
+  await renderApp();
 
   expect(await listRenderedRows(startFirstStop)).toEqual([1]);
 });
 
 test('a line update renders no row that already waits to sync', async () => {
-  const { goOffline, listRenderedRows } = await renderStops();
+  const { goOffline } = await renderApp();
   await goOffline();
   await startFirstStop();
 
@@ -70,7 +71,7 @@ test('a line update does not render the header of Stops', async () => {
 });
 
 test('Complete renders only its row and the next stop’s', async () => {
-  const { listRenderedRows } = await renderStops();
+  await renderApp();
   await startFirstStop();
   await markCassetteDone();
   await press(/^Coin Hopper/, 'checkbox');
@@ -79,7 +80,7 @@ test('Complete renders only its row and the next stop’s', async () => {
 });
 
 test('Skip renders only its row and the next stop’s', async () => {
-  const { listRenderedRows } = await renderStops();
+  await renderApp();
   await openStop();
   await press('Skip');
   await press('Closed', 'radio');
@@ -87,7 +88,6 @@ test('Skip renders only its row and the next stop’s', async () => {
   expect(await listRenderedRows(() => press('Skip stop'))).toEqual([1, 2]);
 });
 
-// A host element gets a new props object each time its component renders.
 test('a keystroke that keeps the same matches does not render the list', async () => {
   await renderApp();
   const listProps = screen.getByTestId('stop-list').props;

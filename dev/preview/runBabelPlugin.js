@@ -5,12 +5,22 @@ import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
 const require = createRequire(import.meta.url);
-const PLUGIN_PATH = require.resolve('react-native-worklets/plugin');
-const PLUGIN_VERSION = require('react-native-worklets/package.json').version;
 const CACHE_URL = new URL(
-  '../../node_modules/.cache/worklets/',
+  '../../node_modules/.cache/preview-babel/',
   import.meta.url,
 );
+
+export const REACT_COMPILER_PLUGIN = {
+  path: require.resolve('babel-plugin-react-compiler'),
+  version: require('babel-plugin-react-compiler/package.json').version,
+  options: {},
+};
+
+export const WORKLETS_PLUGIN = {
+  path: require.resolve('react-native-worklets/plugin'),
+  version: require('react-native-worklets/package.json').version,
+  options: { disableSourceMaps: true },
+};
 
 /** Another preview may read the file at any moment, so it appears whole. */
 async function writeCacheFile(fileUrl, content) {
@@ -20,10 +30,10 @@ async function writeCacheFile(fileUrl, content) {
   await rename(temporaryUrl, fileUrl);
 }
 
-/** Runs the worklets Babel plugin. It is most of a build's time, hence the cache. */
-export async function compileWorklets(source, filename) {
+/** Returns the transformed code. Babel is most of a build's time, hence the cache. */
+export async function runBabelPlugin(plugin, source, filename) {
   const cacheKey = createHash('sha256')
-    .update([PLUGIN_VERSION, process.env.NODE_ENV, filename, source].join('\0'))
+    .update(JSON.stringify([plugin, process.env.NODE_ENV, filename, source]))
     .digest('hex');
   const cacheFileUrl = new URL(cacheKey, CACHE_URL);
   if (existsSync(cacheFileUrl)) {
@@ -33,7 +43,8 @@ export async function compileWorklets(source, filename) {
     filename,
     babelrc: false,
     configFile: false,
-    plugins: [[PLUGIN_PATH, { disableSourceMaps: true }]],
+    parserOpts: { plugins: ['jsx'] },
+    plugins: [[plugin.path, plugin.options]],
   });
   await writeCacheFile(cacheFileUrl, code);
   return code;
