@@ -1,12 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, STATUS_APPEARANCE, useColors } from '../theme';
+import {
+  radii,
+  sizes,
+  spacing,
+  STATUS_APPEARANCE,
+  useBackgroundStyles,
+} from '../theme';
 import { Text } from './Text';
 
-export function SequenceBadge({ sequence, status }) {
-  const colors = useColors();
-  const backgroundColor = colors[STATUS_APPEARANCE[status].tone];
+export function SequenceBadge({ sequence, status, style }) {
+  const backgrounds = useBackgroundStyles();
+  const { tone } = STATUS_APPEARANCE[status];
   return (
-    <View style={[styles.badge, { backgroundColor }]}>
+    <View style={[styles.badge, backgrounds[tone], style]}>
       <Text variant="controlStrong" color="onPrimary" allowFontScaling={false}>
         {sequence}
       </Text>
@@ -16,8 +22,8 @@ export function SequenceBadge({ sequence, status }) {
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 32,
-    height: 32,
+    minWidth: sizes.sequenceBadge,
+    height: sizes.sequenceBadge,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
     alignItems: 'center',

@@ -1,15 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, STATUS_APPEARANCE, useColors } from '../theme';
+import {
+  radii,
+  spacing,
+  STATUS_APPEARANCE,
+  useBackgroundStyles,
+} from '../theme';
 import { STATUS_LABELS } from '../utils/labels';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function Tag({ label, icon, tone = 'neutral', style }) {
-  const colors = useColors();
+  const backgrounds = useBackgroundStyles();
   return (
-    <View
-      style={[styles.tag, { backgroundColor: colors[`${tone}Tint`] }, style]}
-    >
+    <View style={[styles.tag, backgrounds[`${tone}Tint`], style]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
       <Text variant="chip" color={tone} style={styles.label}>
         {label}

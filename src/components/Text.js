@@ -1,6 +1,10 @@
 import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { COMPACT_MAX_FONT_SCALE, typography, useColors } from '../theme';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  typography,
+  useTextColorStyles,
+} from '../theme';
 
 const MAX_FONT_SCALE = 2;
 const SECONDARY_VARIANTS = ['secondary', 'label'];
@@ -40,7 +44,7 @@ export function Text({
   style,
   ...props
 }) {
-  const colors = useColors();
+  const colorStyles = useTextColorStyles();
   const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
@@ -50,7 +54,8 @@ export function Text({
       {...props}
       style={[
         variantStyles[variant],
-        { color: colors[color], textAlign: align },
+        colorStyles[color],
+        align && { textAlign: align },
         isTabular && styles.tabular,
         style,
       ]}

@@ -21,13 +21,25 @@ export const COLLECTION_NAMES = [
 // `localeCompare` with options would build a collator for each comparison.
 const nameCollator = new Intl.Collator('en', { numeric: true });
 
-/** A collection has no prototype, because an id can be "constructor" or "__proto__". */
+// `Object.values` takes milliseconds on a supervisor's thousands of records.
+const recordListsByCollection = new WeakMap();
+
+/**
+ * Creates a collection from records with distinct ids. It has no prototype, because
+ * an id can be "constructor" or "__proto__".
+ */
 export function indexById(recordList) {
   const collection = Object.create(null);
   for (const record of recordList) {
     collection[record.id] = record;
   }
+  recordListsByCollection.set(collection, recordList);
   return collection;
+}
+
+/** Returns the list that `collection` was created from. Neither may be mutated. */
+export function listRecords(collection) {
+  return recordListsByCollection.get(collection);
 }
 
 export function createEmptyRecords() {
@@ -40,10 +52,12 @@ export function groupBy(items, getKey) {
   const groups = new Map();
   for (const item of items) {
     const key = getKey(item);
-    if (!groups.has(key)) {
-      groups.set(key, []);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
     }
-    groups.get(key).push(item);
   }
   return groups;
 }
@@ -52,17 +66,28 @@ export function compareByName(first, second) {
   return nameCollator.compare(first.name, second.name);
 }
 
+/** Replaces the records that have the same id, and appends the others. */
 export function putRecords(records, name, recordList) {
+  if (recordList.length === 0) {
+    return records;
+  }
+  const collection = records[name];
+  const changesById = new Map(recordList.map(record => [record.id, record]));
   return {
     ...records,
-    [name]: indexById([...Object.values(records[name]), ...recordList]),
+    [name]: indexById([
+      ...listRecords(collection).map(
+        record => changesById.get(record.id) ?? record,
+      ),
+      ...[...changesById.values()].filter(({ id }) => !collection[id]),
+    ]),
   };
 }
 
 export function filterRecords(records, name, shouldKeep) {
   return {
     ...records,
-    [name]: indexById(Object.values(records[name]).filter(shouldKeep)),
+    [name]: indexById(listRecords(records[name]).filter(shouldKeep)),
   };
 }
 
@@ -74,13 +99,13 @@ function reuseEqualCollection(previous, next) {
   if (previous === next) {
     return previous;
   }
-  const nextList = Object.values(next);
+  const nextList = listRecords(next);
   const recordList = nextList.map(record =>
     isEqual(previous[record.id], record) ? previous[record.id] : record,
   );
   const isUnchanged =
     recordList.every(record => record === previous[record.id]) &&
-    recordList.length === Object.keys(previous).length;
+    recordList.length === listRecords(previous).length;
   if (isUnchanged) {
     return previous;
   }

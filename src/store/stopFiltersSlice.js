@@ -1,9 +1,18 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
+
+/** The selected values of each filter group. An empty group matches every stop. */
+const EMPTY_GROUPS = {
+  accountType: [],
+  status: [],
+  frequency: [],
+  routeId: [],
+};
 
 const initialState = {
-  query: '',
-  /** The selected values of each filter group. An empty group matches every stop. */
-  groups: { accountType: [], status: [], frequency: [], routeId: [] },
+  /** What the filter sheet and its badge show. */
+  selectedGroups: EMPTY_GROUPS,
+  /** What the list shows. It takes `selectedGroups` when the sheet closes. */
+  applied: { query: '', groups: EMPTY_GROUPS },
 };
 
 export const stopFiltersSlice = createSlice({
@@ -11,15 +20,18 @@ export const stopFiltersSlice = createSlice({
   initialState,
   reducers: {
     searchQueryChanged(state, { payload: query }) {
-      state.query = query;
+      state.applied.query = query;
     },
-    filterToggled({ groups }, { payload: { group, value } }) {
+    filterToggled({ selectedGroups: groups }, { payload: { group, value } }) {
       groups[group] = groups[group].includes(value)
         ? groups[group].filter(other => other !== value)
         : [...groups[group], value];
     },
     filtersCleared(state) {
-      state.groups = initialState.groups;
+      state.selectedGroups = EMPTY_GROUPS;
+    },
+    filtersApplied(state) {
+      state.applied.groups = original(state).selectedGroups;
     },
     searchAndFiltersCleared: () => initialState,
   },
@@ -29,5 +41,6 @@ export const {
   searchQueryChanged,
   filterToggled,
   filtersCleared,
+  filtersApplied,
   searchAndFiltersCleared,
 } = stopFiltersSlice.actions;

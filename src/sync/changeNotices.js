@@ -3,7 +3,7 @@ import {
   getUndeliveredCents,
   setDoneLines,
 } from '@dropline/domain';
-import { groupBy } from '../store/records';
+import { groupBy, listRecords } from '../store/records';
 
 /**
  * @typedef {object} ChangeNotice
@@ -87,7 +87,7 @@ function findOrderNotices(keptAssignments, previous) {
  */
 export function findChangeNotices(previous, next, { userId, today, writes }) {
   const getOwnAssignments = records =>
-    Object.values(records.assignments).filter(
+    listRecords(records.assignments).filter(
       ({ collectorId, date }) =>
         collectorId === userId && date >= today && previous.days[date],
     );

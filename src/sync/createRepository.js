@@ -15,6 +15,8 @@ import { readSnapshot, writeSnapshot } from './storage/snapshotStorage';
 import {
   applyQueuedWrites,
   applyWrite,
+  mergeAffectedRecords,
+  pickAffectedRecords,
   storeWriteConflict,
   storeWriteResult,
 } from './writes';
@@ -144,8 +146,14 @@ export function createRepository({
    */
   async function addWrites(createDrafts) {
     const errorCodes = [];
-    let { writes, view } = getState().records;
-    for (const draft of createDrafts(getState())) {
+    const { records } = getState();
+    const drafts = createDrafts(getState());
+    let { writes } = records;
+    let view = pickAffectedRecords(
+      records.view,
+      drafts.filter(draft => draft?.payload),
+    );
+    for (const draft of drafts) {
       const result = await storeDraft(draft, { writes, view });
       if (result.errorCode) {
         errorCodes.push(result.errorCode);
@@ -153,7 +161,12 @@ export function createRepository({
         ({ writes, view } = result);
       }
     }
-    dispatch(recordsChanged({ writes, view }));
+    dispatch(
+      recordsChanged({
+        writes,
+        view: mergeAffectedRecords(records.view, view),
+      }),
+    );
     return { errorCodes };
   }
 

@@ -1,5 +1,10 @@
 import { isDateInRange } from '@dropline/domain';
-import { filterRecords, groupBy, putRecords } from '../store/records';
+import {
+  filterRecords,
+  groupBy,
+  listRecords,
+  putRecords,
+} from '../store/records';
 
 function nestCashLoadLines({ assignments, cashLoadLines }) {
   const linesByAssignmentId = groupBy(cashLoadLines, line => line.assignmentId);
@@ -49,7 +54,7 @@ export function mergeDownload(snapshot, download, { date, today, syncedAt }) {
   );
 
   const usedLocationIds = collectValues(
-    Object.values(records.assignments),
+    listRecords(records.assignments),
     'locationId',
   );
   const downloadedLocationIds = collectValues(download.locations, 'id');

@@ -1,3 +1,9 @@
 export { AppThemeProvider } from './AppThemeProvider';
-export { makeStyles, useColors, useIsDark } from './themeHooks';
+export {
+  makeStyles,
+  useBackgroundStyles,
+  useColors,
+  useTextColorStyles,
+  useIsDark,
+} from './themeHooks';
 export * from './tokens';

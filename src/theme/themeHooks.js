@@ -1,5 +1,6 @@
 import { useTheme } from '@rneui/themed';
 import { StyleSheet } from 'react-native';
+import { lightColors } from './colors';
 
 /**
  * Returns a `useStyles` hook that builds its styles once per theme. @rneui's
@@ -13,6 +14,21 @@ export function makeStyles(buildStyles) {
     return stylesByMode[theme.mode];
   };
 }
+
+function makeColorStyles(property) {
+  return makeStyles(({ colors }) =>
+    Object.fromEntries(
+      Object.keys(lightColors).map(name => [
+        name,
+        { [property]: colors[name] },
+      ]),
+    ),
+  );
+}
+
+/** Return one shared style per color name, for components that a list repeats. */
+export const useTextColorStyles = makeColorStyles('color');
+export const useBackgroundStyles = makeColorStyles('backgroundColor');
 
 export function useColors() {
   return useTheme().theme.colors;

@@ -2,7 +2,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radii = { chip: 10, card: 14, sheet: 24, pill: 999 };
 
-export const sizes = { touchTarget: 48, button: 52 };
+export const sizes = { touchTarget: 48, button: 52, sequenceBadge: 32 };
 
 export const shadows = {
   card: '0 1px 2px rgba(16, 24, 40, 0.06)',

@@ -1,24 +1,27 @@
 import { CASH_LOAD_LINE_KINDS } from '@dropline/domain';
 import { useEffect, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
 import { EmptyState, ScreenScrollView } from '../../components';
+import { selectAssignment } from '../../store/selectors';
 import { CashLoadSection } from './CashLoadSection';
 import { CashLoadTotalCard } from './CashLoadTotalCard';
 import { DiscrepancyNoteCard } from './DiscrepancyNoteCard';
 import { StopBanners } from './StopBanners';
 import { TextCard } from './TextCard';
+import { useAssignment } from './useAssignment';
 
 export function CashLoadTab({
-  assignment,
+  assignmentId,
   note,
   blockedAttemptCount,
   hasActionBar,
 }) {
-  const { id, status, cashLoadLines, cashLoadVersion } = assignment;
+  const cashLoadVersion = useSelector(
+    state => selectAssignment(state, assignmentId).cashLoadVersion,
+  );
   const scrollViewRef = useRef(null);
   const shouldAnimate = !useReducedMotion();
-  const isInProgress = status === 'in_progress';
-  const isBlocked = isInProgress && blockedAttemptCount > 0;
 
   // The banner about a changed load is at the top, and the note field at the end.
   useEffect(() => {
@@ -37,6 +40,22 @@ export function CashLoadTab({
 
   return (
     <ScreenScrollView ref={scrollViewRef} hasActionBar={hasActionBar}>
+      <CashLoadCards
+        assignmentId={assignmentId}
+        note={note}
+        hasBlockedAttempt={blockedAttemptCount > 0}
+      />
+    </ScreenScrollView>
+  );
+}
+
+function CashLoadCards({ assignmentId, note, hasBlockedAttempt }) {
+  const assignment = useAssignment(assignmentId);
+  const { status, cashLoadLines } = assignment;
+  const isInProgress = status === 'in_progress';
+  const isBlocked = isInProgress && hasBlockedAttempt;
+  return (
+    <>
       <StopBanners assignment={assignment} />
       {cashLoadLines.length > 0 ? (
         <CashLoadTotalCard assignment={assignment} />
@@ -50,7 +69,7 @@ export function CashLoadTab({
       {CASH_LOAD_LINE_KINDS.map(kind => (
         <CashLoadSection
           key={kind}
-          assignmentId={id}
+          assignmentId={assignmentId}
           kind={kind}
           lines={cashLoadLines.filter(line => line.kind === kind)}
           isEditable={isInProgress}
@@ -66,6 +85,6 @@ export function CashLoadTab({
       ) : (
         <TextCard title="Discrepancy note" text={assignment.discrepancyNote} />
       )}
-    </ScreenScrollView>
+    </>
   );
 }

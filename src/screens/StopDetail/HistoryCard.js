@@ -1,15 +1,32 @@
+import { useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 import { Card, ListRow } from '../../components';
 import { useFormatTimestamp } from '../../hooks/useFormatTimestamp';
 import { selectHasQueuedWrite, selectUserName } from '../../store/selectors';
 import { joinParts } from '../../utils/formatText';
 
-/** Shows nothing for a stop that no user has changed. */
+/**
+ * Shows nothing for a stop that no user has changed. It follows a change in a later
+ * render, so that the buttons and the cash load change first.
+ */
 export function HistoryCard({ assignment }) {
-  const { id, startedAt, completedAt, updatedAt, updatedBy } = assignment;
+  const hasQueuedWrite = useSelector(state =>
+    selectHasQueuedWrite(state, assignment.id),
+  );
+  const deferredAssignment = useDeferredValue(assignment);
+  const deferredHasQueuedWrite = useDeferredValue(hasQueuedWrite);
+  return (
+    <HistoryEntries
+      assignment={deferredAssignment}
+      hasQueuedWrite={deferredHasQueuedWrite}
+    />
+  );
+}
+
+function HistoryEntries({ assignment, hasQueuedWrite }) {
+  const { startedAt, completedAt, updatedAt, updatedBy } = assignment;
   const formatTimestamp = useFormatTimestamp();
   const authorName = useSelector(state => selectUserName(state, updatedBy));
-  const hasQueuedWrite = useSelector(state => selectHasQueuedWrite(state, id));
   if (!updatedBy) {
     return null;
   }

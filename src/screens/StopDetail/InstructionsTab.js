@@ -1,5 +1,4 @@
 import { isFinishedStatus } from '@dropline/domain';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card, ScreenScrollView } from '../../components';
@@ -10,14 +9,23 @@ import { HistoryCard } from './HistoryCard';
 import { StatusCard } from './StatusCard';
 import { StopBanners } from './StopBanners';
 import { TextCard } from './TextCard';
+import { useAssignment } from './useAssignment';
 
-export const InstructionsTab = memo(function InstructionsTabContent({
-  assignment,
-  hasActionBar,
-}) {
-  const isFinished = isFinishedStatus(assignment.status);
+export function InstructionsTab({ assignmentId, hasActionBar }) {
   return (
     <ScreenScrollView hasActionBar={hasActionBar}>
+      <InstructionCards assignmentId={assignmentId} />
+    </ScreenScrollView>
+  );
+}
+
+function InstructionCards({ assignmentId }) {
+  const assignment = useAssignment(assignmentId);
+  const isFinished = isFinishedStatus(assignment.status);
+  // The key moves the card when the stop is finished, and does not remount it.
+  const history = <HistoryCard key="history" assignment={assignment} />;
+  return (
+    <>
       <StopBanners assignment={assignment} />
       <StatusCard assignment={assignment} />
       <TextCard
@@ -26,7 +34,7 @@ export const InstructionsTab = memo(function InstructionsTabContent({
         tone="danger"
         text={assignment.discrepancyNote}
       />
-      {isFinished && <HistoryCard assignment={assignment} />}
+      {isFinished && history}
       <TextCard
         title="Collection instructions"
         text={assignment.instructions}
@@ -39,13 +47,13 @@ export const InstructionsTab = memo(function InstructionsTabContent({
         text={assignment.specialNotes}
       />
       <AccessCards locationId={assignment.locationId} />
-      {!isFinished && <HistoryCard assignment={assignment} />}
-    </ScreenScrollView>
+      {!isFinished && history}
+    </>
   );
-});
+}
 
 /** Repeats from the Location tab what the collector needs at the door. */
-const AccessCards = memo(function AccessCardsContent({ locationId }) {
+function AccessCards({ locationId }) {
   const location = useSelector(state => selectLocation(state, locationId));
   const contact = useSelector(state => selectMainContact(state, locationId));
   return (
@@ -58,7 +66,7 @@ const AccessCards = memo(function AccessCardsContent({ locationId }) {
       )}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   contactCard: { paddingVertical: spacing.xs },

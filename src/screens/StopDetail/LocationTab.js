@@ -1,5 +1,4 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
@@ -10,6 +9,7 @@ import {
   Text,
 } from '../../components';
 import {
+  selectAssignment,
   selectContactsInRoleOrder,
   selectIsAppActive,
   selectLocation,
@@ -22,11 +22,10 @@ import { ContactSummaryRow } from './ContactSummaryRow';
 import { OpeningHours } from './OpeningHours';
 import { TextCard } from './TextCard';
 
-export const LocationTab = memo(function LocationTabContent({
-  locationId,
-  isSelected,
-  hasActionBar,
-}) {
+export function LocationTab({ assignmentId, isSelected, hasActionBar }) {
+  const locationId = useSelector(
+    state => selectAssignment(state, assignmentId).locationId,
+  );
   const location = useSelector(state => selectLocation(state, locationId));
   const isAppActive = useSelector(selectIsAppActive);
   const isScreenFocused = useIsFocused();
@@ -51,7 +50,7 @@ export const LocationTab = memo(function LocationTabContent({
       <EquipmentCard locationId={locationId} />
     </ScreenScrollView>
   );
-});
+}
 
 function EmptyRow({ text }) {
   return (

@@ -22,6 +22,7 @@ import {
 } from '../../store/selectors';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { SkipSheet } from './SkipSheet';
+import { useAssignment } from './useAssignment';
 import { useStartStop } from './useStartStop';
 
 /** Whether the stop's status, its date and the user's role allow any action. */
@@ -33,15 +34,19 @@ export function selectHasActions(state, assignment) {
 }
 
 export function StopActionBar(props) {
-  const { assignment } = props;
   return (
     <BottomActionBar>
-      {isFinishedStatus(assignment.status) ? (
-        <ReopenButton assignmentId={assignment.id} />
-      ) : (
-        <WorkButtons {...props} />
-      )}
+      <StopButtons {...props} />
     </BottomActionBar>
+  );
+}
+
+function StopButtons({ assignmentId, ...props }) {
+  const assignment = useAssignment(assignmentId);
+  return isFinishedStatus(assignment.status) ? (
+    <ReopenButton assignmentId={assignmentId} />
+  ) : (
+    <WorkButtons assignment={assignment} {...props} />
   );
 }
 

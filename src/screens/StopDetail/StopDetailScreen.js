@@ -1,10 +1,13 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { TabView } from 'react-native-tab-view';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { Screen } from '../../components';
-import { selectAccessibleAssignment } from '../../store/selectors';
+import {
+  selectAccessibleAssignment,
+  selectAssignment,
+} from '../../store/selectors';
 import { CashLoadTab } from './CashLoadTab';
 import { InstructionsTab } from './InstructionsTab';
 import { LocationTab } from './LocationTab';
@@ -16,26 +19,32 @@ import { useDiscrepancyNote } from './useDiscrepancyNote';
 
 export function StopDetailScreen({ route }) {
   const { assignmentId } = route.params;
-  const assignment = useSelector(state =>
-    selectAccessibleAssignment(state, assignmentId),
-  );
+  const selectStop = state => selectAccessibleAssignment(state, assignmentId);
+  const isAccessible = useSelector(state => selectStop(state) !== undefined);
+  const storedNote = useSelector(state => selectStop(state)?.discrepancyNote);
   // The note lives here so that typed text outlasts the removal of the stop.
-  const note = useDiscrepancyNote(assignmentId, assignment?.discrepancyNote);
-  return assignment ? (
-    <StopDetail assignment={assignment} note={note} />
+  const note = useDiscrepancyNote(assignmentId, storedNote);
+  return isAccessible ? (
+    <StopDetail assignmentId={assignmentId} note={note} />
   ) : (
     <RemovedStop assignmentId={assignmentId} />
   );
 }
 
-function StopDetail({ assignment, note }) {
+/** Its parts select the stop themselves, so that a write renders no pager or scroll view. */
+function StopDetail({ assignmentId, note }) {
+  const store = useStore();
   const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const hasActionBar = useSelector(state =>
-    selectHasActions(state, assignment),
+    selectHasActions(state, selectAssignment(state, assignmentId)),
   );
-  const [tabKey, setTabKey] = useState(
-    assignment.status === 'in_progress' ? 'cashLoad' : 'instructions',
+  // The tabs only need it for their bottom padding, which can follow later.
+  const hasActionBarBelowTabs = useDeferredValue(hasActionBar);
+  const [tabKey, setTabKey] = useState(() =>
+    selectAssignment(store.getState(), assignmentId).status === 'in_progress'
+      ? 'cashLoad'
+      : 'instructions',
   );
   const [blockedAttemptCount, setBlockedAttemptCount] = useState(0);
 
@@ -54,15 +63,15 @@ function StopDetail({ assignment, note }) {
       case 'instructions':
         return (
           <InstructionsTab
-            hasActionBar={hasActionBar}
-            assignment={assignment}
+            hasActionBar={hasActionBarBelowTabs}
+            assignmentId={assignmentId}
           />
         );
       case 'cashLoad':
         return (
           <CashLoadTab
-            hasActionBar={hasActionBar}
-            assignment={assignment}
+            hasActionBar={hasActionBarBelowTabs}
+            assignmentId={assignmentId}
             note={note}
             blockedAttemptCount={blockedAttemptCount}
           />
@@ -70,8 +79,8 @@ function StopDetail({ assignment, note }) {
       default:
         return (
           <LocationTab
-            hasActionBar={hasActionBar}
-            locationId={assignment.locationId}
+            hasActionBar={hasActionBarBelowTabs}
+            assignmentId={assignmentId}
             isSelected={tabKey === 'location'}
           />
         );
@@ -81,9 +90,7 @@ function StopDetail({ assignment, note }) {
   return (
     <Screen>
       <StopHeader
-        sequence={assignment.sequence}
-        locationId={assignment.locationId}
-        routeId={assignment.routeId}
+        assignmentId={assignmentId}
         tabKey={tabKey}
         onTabChange={setTabKey}
       />
@@ -100,7 +107,7 @@ function StopDetail({ assignment, note }) {
       />
       {hasActionBar && (
         <StopActionBar
-          assignment={assignment}
+          assignmentId={assignmentId}
           note={note}
           onStarted={showStartedStop}
           onCompletionBlocked={showBlockedCompletion}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { BackHeader, IconButton, SegmentedControl } from '../../components';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
@@ -7,19 +6,15 @@ import { selectLocation, selectRoute } from '../../store/selectors';
 import { joinParts } from '../../utils/formatText';
 import { ACCOUNT_TYPE_LABELS } from '../../utils/labels';
 import { TAB_ROUTES } from './tabRoutes';
+import { useAssignment } from './useAssignment';
 
 const TAB_OPTIONS = TAB_ROUTES.map(({ key, title }) => ({
   value: key,
   label: title,
 }));
 
-export const StopHeader = memo(function StopHeaderContent({
-  sequence,
-  locationId,
-  routeId,
-  tabKey,
-  onTabChange,
-}) {
+export function StopHeader({ assignmentId, tabKey, onTabChange }) {
+  const { sequence, locationId, routeId } = useAssignment(assignmentId);
   const openNavigation = useOpenNavigation();
   const isNarrow = useIsNarrowLayout();
   const location = useSelector(state => selectLocation(state, locationId));
@@ -49,4 +44,4 @@ export const StopHeader = memo(function StopHeaderContent({
       />
     </BackHeader>
   );
-});
+}

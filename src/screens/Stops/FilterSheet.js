@@ -1,13 +1,18 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, ChipGroup, ChoiceChip, Sheet } from '../../components';
 import {
   selectActiveFilterCount,
-  selectFilteredAssignments,
   selectFilterGroups,
   selectFilterRoutes,
+  selectMatchCountOfSelection,
 } from '../../store/selectors';
-import { filtersCleared, filterToggled } from '../../store/stopFiltersSlice';
+import {
+  filtersApplied,
+  filtersCleared,
+  filterToggled,
+} from '../../store/stopFiltersSlice';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/formatNumber';
 import {
@@ -16,7 +21,13 @@ import {
   STATUS_LABELS,
 } from '../../utils/labels';
 
+/** It covers the list, which therefore takes the selection only once the sheet closes. */
 export function FilterSheet({ isVisible, onClose }) {
+  const dispatch = useDispatch();
+  useEffect(() => {
+    return isVisible ? () => dispatch(filtersApplied()) : undefined;
+  }, [dispatch, isVisible]);
+
   return (
     <Sheet
       isVisible={isVisible}
@@ -49,19 +60,26 @@ export function FilterSheet({ isVisible, onClose }) {
 
 /** `options` holds `[value, label]` pairs. */
 function FilterGroup({ title, group, options }) {
-  const dispatch = useDispatch();
-  const selectedValues = useSelector(state => selectFilterGroups(state)[group]);
   return (
     <ChipGroup label={title}>
       {options.map(([value, label]) => (
-        <ChoiceChip
-          key={value}
-          label={label}
-          isSelected={selectedValues.includes(value)}
-          onPress={() => dispatch(filterToggled({ group, value }))}
-        />
+        <FilterChip key={value} group={group} value={value} label={label} />
       ))}
     </ChipGroup>
+  );
+}
+
+function FilterChip({ group, value, label }) {
+  const dispatch = useDispatch();
+  const isSelected = useSelector(state =>
+    selectFilterGroups(state)[group].includes(value),
+  );
+  return (
+    <ChoiceChip
+      label={label}
+      isSelected={isSelected}
+      onPress={() => dispatch(filterToggled({ group, value }))}
+    />
   );
 }
 
@@ -88,9 +106,7 @@ function ClearButton() {
 }
 
 function ShowStopsButton({ onPress }) {
-  const stopCount = useSelector(
-    state => selectFilteredAssignments(state).length,
-  );
+  const stopCount = useSelector(selectMatchCountOfSelection);
   return (
     <Button
       label={`Show ${formatCount(stopCount, 'stop')}`}

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from '../../components';
@@ -10,10 +9,11 @@ import { CollectorHeading } from './CollectorHeading';
 import { ListCell } from './ListCell';
 import { isHeading, selectStopListItems } from './selectStopListItems';
 import { StopRow } from './StopRow';
+import { useDrawDistance } from './useDrawDistance';
 import { useScrollToCurrentStop } from './useScrollToCurrentStop';
 
-/** About two rows beyond each edge, all of which a keystroke can replace. */
-const DRAW_DISTANCE = 250;
+/** FlashList also renders the cells of its pool again when the data changes. */
+const MAX_POOLED_CELL_COUNT = 1;
 const NO_POSITION_MAINTENANCE = { disabled: true };
 
 function getItemKey(item) {
@@ -45,23 +45,20 @@ export function StopList() {
   // that render. Its data must not come from `useDeferredValue` or a transition.
   const items = useSelector(selectStopListItems);
   const { listRef, onLoad } = useScrollToCurrentStop(items);
-  return <MemoizedItemList items={items} listRef={listRef} onLoad={onLoad} />;
-}
-
-const MemoizedItemList = memo(ItemList);
-
-function ItemList({ items, listRef, onLoad }) {
+  const { drawDistance, onScroll } = useDrawDistance(items);
   const { refreshControl } = useManualSync();
   return (
     <FlashList
       ref={listRef}
       onLoad={onLoad}
+      onScroll={onScroll}
       testID="stop-list"
       data={items}
       getItemType={getItemType}
       keyExtractor={getItemKey}
       renderItem={renderItem}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
+      maxItemsInRecyclePool={MAX_POOLED_CELL_COUNT}
       CellRendererComponent={ListCell}
       ListEmptyComponent={NoMatchState}
       refreshControl={refreshControl}

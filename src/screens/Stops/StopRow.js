@@ -15,6 +15,7 @@ import {
   makeStyles,
   radii,
   shadows,
+  sizes,
   spacing,
   STATUS_APPEARANCE,
 } from '../../theme';
@@ -22,6 +23,7 @@ import { selectStopRow } from './selectStopRow';
 
 /** A longer name takes the whole width, and the status goes below it. */
 const MAX_INLINE_NAME_LENGTH = 28;
+const VERTICAL_PADDING = 10;
 
 export const StopRow = memo(function StopRowContent({ assignmentId }) {
   const styles = useStyles();
@@ -39,53 +41,55 @@ export const StopRow = memo(function StopRowContent({ assignmentId }) {
 
   return (
     <View
+      testID="stop-row"
       style={[styles.card, isCurrent && styles[STATUS_APPEARANCE[status].tone]]}
     >
       <Touchable label={row.label} onPress={openStop} style={styles.summary}>
-        <SequenceBadge sequence={sequence} status={status} />
-        <View style={styles.texts}>
-          <View style={styles.titleRow}>
-            <Text
-              variant="rowTitle"
-              color={isFinished ? 'textSecondary' : 'text'}
-              style={[
-                styles.name,
-                location.name.length > MAX_INLINE_NAME_LENGTH &&
-                  styles.longName,
-              ]}
-            >
-              {location.name}
-            </Text>
-            <StatusChip status={status} />
-          </View>
-          <Text variant="secondary">{location.address}</Text>
-          <Text variant="secondary">{row.routeAndType}</Text>
-          <Detail icon="clock-outline">
-            {row.hours}
-            {row.hours && row.closedNow ? ' · ' : ''}
-            {row.closedNow && (
-              <Text variant="label" color={isFinished ? undefined : 'danger'}>
-                {row.closedNow}
-              </Text>
-            )}
-          </Detail>
-          <Detail icon="cash-multiple">{row.cashLoad}</Detail>
-          {row.discrepancyLabel && (
-            <Detail icon="note-alert-outline" tone="danger">
-              {row.discrepancyLabel}
-            </Detail>
-          )}
-          {row.queuedLabel && (
-            <Detail icon="cloud-upload-outline" tone="warning">
-              {row.queuedLabel}
-            </Detail>
-          )}
-          {row.rejectionWarning && (
-            <Detail icon="alert-outline" tone="danger">
-              {row.rejectionWarning}
-            </Detail>
-          )}
+        <SequenceBadge
+          sequence={sequence}
+          status={status}
+          style={styles.badge}
+        />
+        <View style={styles.titleRow}>
+          <Text
+            variant="rowTitle"
+            color={isFinished ? 'textSecondary' : 'text'}
+            style={[
+              styles.name,
+              location.name.length > MAX_INLINE_NAME_LENGTH && styles.longName,
+            ]}
+          >
+            {location.name}
+          </Text>
+          <StatusChip status={status} />
         </View>
+        <Text variant="secondary">{location.address}</Text>
+        <Text variant="secondary">{row.routeAndType}</Text>
+        <Detail icon="clock-outline">
+          {row.hours}
+          {row.hours && row.closedNow ? ' · ' : ''}
+          {row.closedNow && (
+            <Text variant="label" color={isFinished ? undefined : 'danger'}>
+              {row.closedNow}
+            </Text>
+          )}
+        </Detail>
+        <Detail icon="cash-multiple">{row.cashLoad}</Detail>
+        {row.discrepancyLabel && (
+          <Detail icon="note-alert-outline" tone="danger">
+            {row.discrepancyLabel}
+          </Detail>
+        )}
+        {row.queuedLabel && (
+          <Detail icon="cloud-upload-outline" tone="warning">
+            {row.queuedLabel}
+          </Detail>
+        )}
+        {row.rejectionWarning && (
+          <Detail icon="alert-outline" tone="danger">
+            {row.rejectionWarning}
+          </Detail>
+        )}
       </Touchable>
       {isCurrent && (
         <CurrentStopActions
@@ -151,12 +155,11 @@ const useStyles = makeStyles(({ colors }) => ({
   primary: { borderColor: colors.primary },
   warning: { borderColor: colors.warning },
   summary: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: 10,
-    flexDirection: 'row',
-    gap: spacing.md,
+    paddingLeft: sizes.sequenceBadge + 2 * spacing.md,
+    paddingRight: spacing.md,
+    paddingVertical: VERTICAL_PADDING,
   },
-  texts: { flex: 1 },
+  badge: { position: 'absolute', top: VERTICAL_PADDING, left: spacing.md },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,5 +1,6 @@
 import { isDateReadOnly, summarizeDailyCashLoad } from '@dropline/domain';
 import { useNavigation } from '@react-navigation/native';
+import { createSelector } from '@reduxjs/toolkit';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
@@ -128,7 +129,7 @@ function PastDateBanner({ style }) {
   const user = useSelector(selectUser);
   const date = useSelector(selectSelectedDate);
   const today = useSelector(selectToday);
-  const { stopCount } = useSelector(selectDayProgress);
+  const stopCount = useSelector(state => selectDayProgress(state).stopCount);
   if (date >= today || stopCount === 0) {
     return null;
   }
@@ -150,15 +151,26 @@ function PastDateBanner({ style }) {
   );
 }
 
+const selectCentsToBringBack = createSelector(
+  [selectVisibleAssignments],
+  assignments => summarizeDailyCashLoad(assignments).toBringBack.valueCents,
+);
+
+/** The cash left over once all of today's stops are done, or else `null`. */
+function selectLeftoverCents(state) {
+  const { doneCount, stopCount } = selectDayProgress(state);
+  const isToday = selectSelectedDate(state) === selectToday(state);
+  return isToday && stopCount > 0 && doneCount === stopCount
+    ? selectCentsToBringBack(state)
+    : null;
+}
+
 function AllDoneBanner({ style }) {
   const { formatAmount } = useAmountVisibility();
-  const assignments = useSelector(selectVisibleAssignments);
-  const { doneCount, stopCount } = useSelector(selectDayProgress);
-  const isToday = useSelector(selectSelectedDate) === useSelector(selectToday);
-  if (!isToday || stopCount === 0 || doneCount < stopCount) {
+  const valueCents = useSelector(selectLeftoverCents);
+  if (valueCents === null) {
     return null;
   }
-  const { valueCents } = summarizeDailyCashLoad(assignments).toBringBack;
   return (
     <Banner
       tone="success"

@@ -31,7 +31,8 @@ export function StopsHeader() {
   const date = useSelector(selectSelectedDate);
   const today = useSelector(selectToday);
   const isReady = useSelector(state => selectDateLoadState(state) === 'ready');
-  const { statuses, doneCount, stopCount } = useSelector(selectDayProgress);
+  const doneCount = useSelector(state => selectDayProgress(state).doneCount);
+  const stopCount = useSelector(state => selectDayProgress(state).stopCount);
   const isSupervisor = useSelector(selectIsSupervisor);
   const [isPickingDate, setIsPickingDate] = useState(false);
 
@@ -59,7 +60,7 @@ export function StopsHeader() {
         }
       >
         {isSupervisor && <ScopeSwitcher />}
-        <DayProgressBar statuses={hasProgress ? statuses : []} />
+        <DayProgressBar />
         <View style={styles.searchRow}>
           <StopSearchField />
           <FilterControl />

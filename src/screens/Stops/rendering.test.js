@@ -6,20 +6,29 @@ import * as dayProgressBarModule from './DayProgressBar';
 
 afterEach(() => jest.restoreAllMocks());
 
-// A host element gets a new props object each time its component renders.
-function getRowProps() {
-  return screen
-    .getAllByLabelText(/^Stop \d+,/, { includeHiddenElements: true })
-    .map(row => row.props);
+/** A host element gets a new props object each time its component renders. */
+function getCardPropsBySequence() {
+  const summaries = screen.getAllByLabelText(/^Stop \d+,/, {
+    includeHiddenElements: true,
+  });
+  const cards = screen.getAllByTestId('stop-row', {
+    includeHiddenElements: true,
+  });
+  return new Map(
+    cards.map((card, index) => [
+      Number(summaries[index].props.accessibilityLabel.match(/\d+/)[0]),
+      card.props,
+    ]),
+  );
 }
 
 /** Returns the sequence numbers of the rows that `action` renders. */
 async function listRenderedRows(action) {
-  const previousProps = getRowProps();
+  const previousProps = getCardPropsBySequence();
   await action();
-  return getRowProps()
-    .filter(props => !previousProps.includes(props))
-    .map(props => Number(props.accessibilityLabel.match(/\d+/)[0]))
+  return [...getCardPropsBySequence()]
+    .filter(([sequence, props]) => props !== previousProps.get(sequence))
+    .map(([sequence]) => sequence)
     .sort();
 }
 

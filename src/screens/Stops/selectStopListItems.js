@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { compareByName, groupBy } from '../../store/records';
+import { compareByName } from '../../store/records';
 import {
   REUSE_EQUAL_RESULT,
-  selectFilteredAssignments,
+  selectMatchingIdsByCollectorId,
   selectScope,
   selectUsersById,
 } from '../../store/selectors';
@@ -21,25 +21,21 @@ const selectHeadings = createSelector(
   REUSE_EQUAL_RESULT,
 );
 
-function getIds(assignments) {
-  return assignments.map(({ id }) => id);
-}
-
 /**
  * The matching stops, under a heading per collector unless the scope is one
  * collector. The items are ids, so that a change to a stop renders only its row.
  */
 export const selectStopListItems = createSelector(
-  [selectFilteredAssignments, selectScope, selectHeadings],
-  (assignments, scope, headings) => {
+  [selectMatchingIdsByCollectorId, selectScope, selectHeadings],
+  (idsByCollectorId, scope, headings) => {
     if (scope.type === 'collector') {
-      return getIds(assignments);
+      return idsByCollectorId.get(scope.id) ?? [];
     }
-    const groups = groupBy(assignments, ({ collectorId }) => collectorId);
     const items = [];
     for (const heading of headings) {
-      if (groups.has(heading.collectorId)) {
-        items.push(heading, ...getIds(groups.get(heading.collectorId)));
+      const ids = idsByCollectorId.get(heading.collectorId);
+      if (ids?.length > 0) {
+        items.push(heading, ...ids);
       }
     }
     return items;

@@ -7,11 +7,11 @@ import { useServices } from '../../hooks/useServices';
 import {
   selectCurrentAssignmentId,
   selectDayProgress,
+  selectMatchCount,
   selectScope,
   selectStopFilters,
 } from '../../store/selectors';
 import { spacing } from '../../theme';
-import { isHeading } from './selectStopListItems';
 
 const SCREEN_TRANSITION_MS = 300;
 
@@ -54,6 +54,7 @@ export function useScrollToCurrentStop(items) {
   const scope = useSelector(selectScope);
   const currentId = useSelector(selectCurrentAssignmentId);
   const { doneCount, stopCount } = useSelector(selectDayProgress);
+  const matchCount = useSelector(selectMatchCount);
 
   useEffect(() => {
     const previous = previousRef.current;
@@ -64,8 +65,7 @@ export function useScrollToCurrentStop(items) {
     previousRef.current = next;
 
     const isNewList = previous?.filters !== filters || previous.scope !== scope;
-    const isNarrowed =
-      isNewList && items.filter(item => !isHeading(item)).length < stopCount;
+    const isNarrowed = isNewList && matchCount < stopCount;
     const index = isNarrowed ? -1 : items.indexOf(currentId);
     if (index >= 0) {
       listRef.current.scrollToIndex({
@@ -87,6 +87,7 @@ export function useScrollToCurrentStop(items) {
     currentId,
     doneCount,
     stopCount,
+    matchCount,
   ]);
 
   const onLoad = useCallback(() => setIsLoaded(true), []);

@@ -3,7 +3,8 @@ import {
   isAssignmentReadOnly,
   isSupervisor,
 } from '@dropline/domain';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { groupBy, listRecords } from '../records';
 import {
   selectAssignmentsById,
   selectRoute,
@@ -32,13 +33,57 @@ export function selectScopeName(state) {
   }
 }
 
+/**
+ * @typedef {object} Day One collector's stops on one date. It remains the same
+ * object until one of them changes, so what is derived from it can be cached.
+ * @property {string} collectorId
+ * @property {object[]} assignments In sequence order, and never empty.
+ */
+
+const selectAssignmentList = state => listRecords(selectAssignmentsById(state));
+
+const cachedDaysByFirstAssignment = new WeakMap();
+
+function hasSameItems(first, second) {
+  return (
+    first.length === second.length &&
+    first.every((item, index) => item === second[index])
+  );
+}
+
+function getDay(group) {
+  const cached = cachedDaysByFirstAssignment.get(group[0]);
+  if (cached && hasSameItems(cached.group, group)) {
+    return cached.day;
+  }
+  const day = {
+    collectorId: group[0].collectorId,
+    assignments: [...group].sort(compareBySequence),
+  };
+  cachedDaysByFirstAssignment.set(group[0], { group, day });
+  return day;
+}
+
+/** Every cached `Day` of the selected date. */
+export const selectDateDays = createSelector(
+  [selectAssignmentList, selectSelectedDate],
+  (assignments, date) => {
+    const groups = groupBy(
+      assignments.filter(assignment => assignment.date === date),
+      ({ collectorId }) => collectorId,
+    );
+    return Array.from(groups.values(), getDay);
+  },
+);
+
+function listInSequenceOrder(days) {
+  return days.flatMap(day => day.assignments).sort(compareBySequence);
+}
+
 /** Every cached stop of the selected date, in sequence order. */
 export const selectDateAssignments = createSelector(
-  [selectAssignmentsById, selectSelectedDate],
-  (assignments, date) =>
-    Object.values(assignments)
-      .filter(assignment => assignment.date === date)
-      .sort(compareBySequence),
+  [selectDateDays],
+  listInSequenceOrder,
 );
 
 function isInScope(assignment, scope) {
@@ -52,17 +97,28 @@ function isInScope(assignment, scope) {
   }
 }
 
-/** The stops that Stops and Map show, before search and filters. */
+/** Returns the `Day` of those stops of `day` that are in `scope`, or `null`. */
+const restrictDayToScope = weakMapMemoize((day, scope) => {
+  const assignments = day.assignments.filter(item => isInScope(item, scope));
+  return assignments.length > 0 ? { ...day, assignments } : null;
+});
+
+/** The stops that Stops and Map show, before search and filters, by `Day`. */
+export const selectVisibleDays = createSelector(
+  [selectDateDays, selectScope],
+  (days, scope) =>
+    days.map(day => restrictDayToScope(day, scope)).filter(Boolean),
+);
+
+/** The stops of `selectVisibleDays`, in sequence order. */
 export const selectVisibleAssignments = createSelector(
-  [selectDateAssignments, selectScope],
-  (assignments, scope) =>
-    assignments.filter(assignment => isInScope(assignment, scope)),
+  [selectVisibleDays],
+  listInSequenceOrder,
 );
 
 const selectInProgressAssignments = createSelector(
-  [selectAssignmentsById],
-  assignments =>
-    Object.values(assignments).filter(({ status }) => status === 'in_progress'),
+  [selectAssignmentList],
+  assignments => assignments.filter(({ status }) => status === 'in_progress'),
 );
 
 /** Returns the collector's stop in progress on any date, or `undefined`. */

@@ -1,8 +1,8 @@
 import { isDateReadOnly, reorderAssignments } from '@dropline/domain';
 import { createSelector } from '@reduxjs/toolkit';
-import { groupBy } from '../records';
 import {
-  selectDateAssignments,
+  selectDateDays,
+  selectVisibleDays,
   selectVisibleAssignments,
 } from './assignmentSelectors';
 import { selectLocationsById } from './recordSelectors';
@@ -12,31 +12,21 @@ import { selectSelectedDate, selectToday } from './timeSelectors';
 export const selectPosition = state => state.position;
 export const selectOptimization = state => state.optimization;
 
-/** The visible stops as `{ collectorId, assignments }`, one entry per collector. */
-export const selectVisibleDays = createSelector(
-  [selectVisibleAssignments],
-  visibleAssignments =>
-    Array.from(
-      groupBy(visibleAssignments, ({ collectorId }) => collectorId),
-      ([collectorId, assignments]) => ({ collectorId, assignments }),
-    ),
-);
-
 /**
  * The collector whose whole day is exactly the visible stops, or `null`. Only a
  * whole day can be reordered, because a reorder renumbers all of it.
  */
 export const selectDayCollectorId = createSelector(
-  [selectVisibleDays, selectDateAssignments],
-  (days, dateAssignments) => {
+  [selectVisibleDays, selectDateDays],
+  (days, dateDays) => {
     if (days.length !== 1) {
       return null;
     }
     const [{ collectorId, assignments }] = days;
-    const wholeDay = dateAssignments.filter(
-      assignment => assignment.collectorId === collectorId,
-    );
-    return wholeDay.length === assignments.length ? collectorId : null;
+    const wholeDay = dateDays.find(day => day.collectorId === collectorId);
+    return wholeDay.assignments.length === assignments.length
+      ? collectorId
+      : null;
   },
 );
 

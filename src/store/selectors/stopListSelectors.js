@@ -1,58 +1,97 @@
-import { getOpeningStatus, isFinishedStatus } from '@dropline/domain';
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { ASSIGNMENT_STATUSES, getOpeningStatus } from '@dropline/domain';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { createSearchMatcher, toSearchKey } from '../../utils/searchText';
 import { toLocalDateTime } from '../../utils/time';
-import { selectVisibleAssignments } from './assignmentSelectors';
+import { groupBy } from '../records';
+import {
+  selectVisibleAssignments,
+  selectVisibleDays,
+} from './assignmentSelectors';
 import { REUSE_EQUAL_RESULT } from './memoizeOptions';
 import { selectLocationsById, selectRoutesById } from './recordSelectors';
 import { selectCurrentMinute, selectToday } from './timeSelectors';
 
 const CACHED_TIME_ZONE_COUNT = 8;
 
-export const selectStopFilters = state => state.stopFilters;
-export const selectSearchQuery = state => state.stopFilters.query;
-export const selectFilterGroups = state => state.stopFilters.groups;
+function sumBy(items, getValue) {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+export const selectStopFilters = state => state.stopFilters.applied;
+export const selectSearchQuery = state => selectStopFilters(state).query;
+export const selectFilterGroups = state => state.stopFilters.selectedGroups;
 
 export function selectActiveFilterCount(state) {
   return Object.values(selectFilterGroups(state)).flat().length;
 }
 
-const selectSearchKeysByLocationId = createSelector(
-  [selectLocationsById],
-  locations =>
-    new Map(
-      Object.values(locations).map(({ id, name }) => [id, toSearchKey(name)]),
-    ),
-);
-
 /** Gathers what search and filters compare, so that a keystroke only compares. */
-const selectFilterEntries = createSelector(
-  [selectVisibleAssignments, selectLocationsById, selectSearchKeysByLocationId],
-  (assignments, locations, searchKeys) =>
-    assignments.map(assignment => ({
-      assignment,
-      searchKey: searchKeys.get(assignment.locationId),
-      accountType: locations[assignment.locationId].accountType,
-      frequency: locations[assignment.locationId].frequency,
-      status: assignment.status,
-      routeId: assignment.routeId,
-    })),
+const listFilterEntries = weakMapMemoize((day, locations) =>
+  day.assignments.map(({ id, locationId, status, routeId }) => {
+    const { name, accountType, frequency } = locations[locationId];
+    const searchKey = toSearchKey(name);
+    return { id, searchKey, accountType, frequency, status, routeId };
+  }),
 );
 
-/** The visible stops that match the search and every filter group. */
-export const selectFilteredAssignments = createSelector(
-  [selectFilterEntries, selectStopFilters],
-  (entries, { query, groups }) => {
-    const isQueryMatch = createSearchMatcher(query);
-    const activeGroups = Object.keys(groups).filter(
-      group => groups[group].length > 0,
-    );
-    const isGroupMatch = entry =>
-      activeGroups.every(group => groups[group].includes(entry[group]));
-    return entries
-      .filter(entry => isQueryMatch(entry.searchKey) && isGroupMatch(entry))
-      .map(entry => entry.assignment);
-  },
+function isAllowed(selectedValues, value) {
+  return selectedValues.length === 0 || selectedValues.includes(value);
+}
+
+/** Returns a predicate on filter entries that requires `query` and every group. */
+function createEntryMatcher(
+  query,
+  { accountType, status, frequency, routeId },
+) {
+  const isQueryMatch = createSearchMatcher(query);
+  return entry =>
+    isAllowed(accountType, entry.accountType) &&
+    isAllowed(status, entry.status) &&
+    isAllowed(frequency, entry.frequency) &&
+    isAllowed(routeId, entry.routeId) &&
+    isQueryMatch(entry.searchKey);
+}
+
+const listMatchingIds = weakMapMemoize((entries, isMatch) =>
+  entries.filter(isMatch).map(({ id }) => id),
+);
+
+function createMatchingIdsSelector(selectGroups) {
+  const selectMatcher = createSelector(
+    [selectSearchQuery, selectGroups],
+    createEntryMatcher,
+    { memoize: lruMemoize },
+  );
+  return createSelector(
+    [selectVisibleDays, selectLocationsById, selectMatcher],
+    (days, locations, isMatch) =>
+      new Map(
+        days.map(day => [
+          day.collectorId,
+          listMatchingIds(listFilterEntries(day, locations), isMatch),
+        ]),
+      ),
+  );
+}
+
+function countIds(idsByCollectorId) {
+  return sumBy([...idsByCollectorId.values()], ids => ids.length);
+}
+
+/** Maps the collector of each visible day to the ids of their stops in the list. */
+export const selectMatchingIdsByCollectorId = createMatchingIdsSelector(
+  state => selectStopFilters(state).groups,
+);
+
+export const selectMatchCount = createSelector(
+  [selectMatchingIdsByCollectorId],
+  countIds,
+);
+
+/** The number of stops that the list will have when the filter sheet closes. */
+export const selectMatchCountOfSelection = createSelector(
+  [createMatchingIdsSelector(selectFilterGroups)],
+  countIds,
 );
 
 /** The routes of the visible stops, and any route that is still selected. */
@@ -70,13 +109,26 @@ export const selectFilterRoutes = createSelector(
   },
 );
 
+const groupByStatus = weakMapMemoize(day =>
+  groupBy(day.assignments, ({ status }) => status),
+);
+
 /** The progress of the visible stops, whatever the search and filters. */
 export const selectDayProgress = createSelector(
-  [selectVisibleAssignments],
-  assignments => {
-    const statuses = assignments.map(({ status }) => status);
-    const doneCount = statuses.filter(isFinishedStatus).length;
-    return { statuses, doneCount, stopCount: statuses.length };
+  [selectVisibleDays],
+  days => {
+    const dayGroups = days.map(day => groupByStatus(day));
+    const countByStatus = Object.fromEntries(
+      ASSIGNMENT_STATUSES.map(status => [
+        status,
+        sumBy(dayGroups, groups => groups.get(status)?.length ?? 0),
+      ]),
+    );
+    return {
+      countByStatus,
+      doneCount: countByStatus.completed + countByStatus.skipped,
+      stopCount: sumBy(days, day => day.assignments.length),
+    };
   },
   REUSE_EQUAL_RESULT,
 );
@@ -86,11 +138,12 @@ export const selectDayProgress = createSelector(
  * collectors has none.
  */
 export const selectCurrentAssignmentId = createSelector(
-  [selectVisibleAssignments, selectToday],
-  (assignments, today) => {
-    if (new Set(assignments.map(({ collectorId }) => collectorId)).size > 1) {
+  [selectVisibleDays, selectToday],
+  (days, today) => {
+    if (days.length !== 1) {
       return undefined;
     }
+    const [{ assignments }] = days;
     const current =
       assignments.find(({ status }) => status === 'in_progress') ??
       assignments.find(

@@ -1,4 +1,9 @@
-import { COLLECTION_NAMES, createEmptyRecords } from '../../store/records';
+import {
+  COLLECTION_NAMES,
+  createEmptyRecords,
+  indexById,
+  listRecords,
+} from '../../store/records';
 import { FORMAT_VERSION } from './formatVersion';
 
 const FORMAT_VERSION_KEY = 'formatVersion';
@@ -7,14 +12,16 @@ function parseSnapshot(encryptedCache) {
   if (encryptedCache.get(FORMAT_VERSION_KEY) !== String(FORMAT_VERSION)) {
     throw new Error(`The cache does not have formatVersion ${FORMAT_VERSION}`);
   }
-  const snapshot = createEmptyRecords();
+  const recordLists = new Map(COLLECTION_NAMES.map(name => [name, []]));
   for (const key of encryptedCache.getKeys()) {
     if (key !== FORMAT_VERSION_KEY) {
       const record = JSON.parse(encryptedCache.get(key));
-      snapshot[key.slice(0, key.indexOf('/'))][record.id] = record;
+      recordLists.get(key.slice(0, key.indexOf('/'))).push(record);
     }
   }
-  return snapshot;
+  return Object.fromEntries(
+    COLLECTION_NAMES.map(name => [name, indexById(recordLists.get(name))]),
+  );
 }
 
 /** Opens the cache. A new or unreadable one becomes empty, to be downloaded. */
@@ -39,15 +46,15 @@ export function writeSnapshot(encryptedCache, previous, next) {
     name => previous[name] !== next[name],
   );
   for (const name of changedNames) {
-    Object.values(next[name])
+    listRecords(next[name])
       .filter(record => record !== previous[name][record.id])
       .forEach(record =>
         encryptedCache.set(`${name}/${record.id}`, JSON.stringify(record)),
       );
   }
   for (const name of changedNames.reverse()) {
-    Object.keys(previous[name])
-      .filter(id => !next[name][id])
-      .forEach(id => encryptedCache.remove(`${name}/${id}`));
+    listRecords(previous[name])
+      .filter(({ id }) => !next[name][id])
+      .forEach(({ id }) => encryptedCache.remove(`${name}/${id}`));
   }
 }

@@ -3,7 +3,7 @@ import {
   applyReorder,
   getAssignmentUpdateContext,
 } from '@dropline/domain';
-import { putRecords } from '../../store/records';
+import { listRecords, putRecords } from '../../store/records';
 
 /**
  * A write's response lacks locations and routes, so a new stop, or a stop's new
@@ -30,7 +30,7 @@ export const updateAssignment = {
       ...getAssignmentUpdateContext(
         assignment,
         update,
-        Object.values(records.assignments),
+        listRecords(records.assignments),
       ),
       newCollector: records.users[update.collectorId],
     });
@@ -47,7 +47,7 @@ export const updateAssignment = {
 
 export const reorderAssignments = {
   applyRule(records, payload, context) {
-    const dayAssignments = Object.values(records.assignments).filter(
+    const dayAssignments = listRecords(records.assignments).filter(
       ({ date, collectorId }) =>
         date === payload.date && collectorId === payload.collectorId,
     );

@@ -1,4 +1,4 @@
-import { filterRecords } from '../../store/records';
+import { filterRecords, listRecords, putRecords } from '../../store/records';
 import { toWorkDate } from '../../utils/time';
 import { createAccessLog } from './accessLogWrites';
 import { reorderAssignments, updateAssignment } from './assignmentWrites';
@@ -57,14 +57,29 @@ export function applyWrite(records, write, session) {
     : { records: storeWriteResult(records, write, record) };
 }
 
-/** The collectors whose stops the rules of `writes` can read or change. */
-function getAffectedCollectorIds({ assignments }, writes) {
-  return new Set(
+/**
+ * Returns `records` with only the stops that the rules of `writes` can read or change.
+ * Each write copies the stops that it is given, and a supervisor has thousands.
+ */
+export function pickAffectedRecords(records, writes) {
+  const collectorIds = new Set(
     writes.flatMap(({ payload }) => [
       payload.collectorId,
       payload.update?.collectorId,
-      assignments[payload.assignmentId]?.collectorId,
+      records.assignments[payload.assignmentId]?.collectorId,
     ]),
+  );
+  return filterRecords(records, 'assignments', ({ collectorId }) =>
+    collectorIds.has(collectorId),
+  );
+}
+
+/** Returns `affectedRecords` with the stops that `pickAffectedRecords` left in `records`. */
+export function mergeAffectedRecords(records, affectedRecords) {
+  return putRecords(
+    { ...affectedRecords, assignments: records.assignments },
+    'assignments',
+    listRecords(affectedRecords.assignments),
   );
 }
 
@@ -77,16 +92,9 @@ export function applyQueuedWrites(snapshot, writes, session) {
   if (queuedWrites.length === 0) {
     return snapshot;
   }
-  // Each write copies the stops that it is given, and a supervisor has thousands.
-  const collectorIds = getAffectedCollectorIds(snapshot, queuedWrites);
-  const result = queuedWrites.reduce(
+  const affectedRecords = queuedWrites.reduce(
     (records, write) => applyWrite(records, write, session).records ?? records,
-    filterRecords(snapshot, 'assignments', ({ collectorId }) =>
-      collectorIds.has(collectorId),
-    ),
+    pickAffectedRecords(snapshot, queuedWrites),
   );
-  return {
-    ...result,
-    assignments: { ...snapshot.assignments, ...result.assignments },
-  };
+  return mergeAffectedRecords(snapshot, affectedRecords);
 }
