@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSelector } from 'react-redux';
 import { Screen, StopsEmptyState } from '../../components';
 import {
@@ -10,12 +12,15 @@ import { StopListSkeleton } from './StopListSkeleton';
 import { StopsBanners } from './StopsBanners';
 import { StopsHeader } from './StopsHeader';
 
+/** The list ends at the keyboard, which would cover the no-match state of a search. */
 export function StopsScreen() {
   return (
     <Screen>
-      <StopsHeader />
-      <StopsBanners />
-      <StopsBody />
+      <KeyboardAvoidingView behavior="padding" style={styles.content}>
+        <StopsHeader />
+        <StopsBanners />
+        <StopsBody />
+      </KeyboardAvoidingView>
     </Screen>
   );
 }
@@ -33,3 +38,7 @@ function StopsBody() {
   }
   return <StopList key={date} />;
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});
