@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { CompactTextScope, Icon, Tag, Text, Touchable } from '../../components';
 import { scopeSelected } from '../../store/selectionSlice';
@@ -24,9 +23,7 @@ function selectHeading(state, collectorId) {
 }
 
 /** Starts a collector's group of stops, and opens that collector's day. */
-export const CollectorHeading = memo(function CollectorHeadingContent({
-  collectorId,
-}) {
+export function CollectorHeading({ collectorId }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const { name, isInactive, progress } = useSelector(
@@ -57,7 +54,7 @@ export const CollectorHeading = memo(function CollectorHeadingContent({
       <Icon name="chevron-right" />
     </Touchable>
   );
-});
+}
 
 const useStyles = makeStyles(({ colors }) => ({
   heading: {

@@ -6,7 +6,7 @@ import {
   selectActiveFilterCount,
   selectFilterGroups,
   selectFilterRoutes,
-  selectMatchCountOfSelection,
+  selectMatchCount,
 } from '../../store/selectors';
 import {
   filtersApplied,
@@ -106,7 +106,7 @@ function ClearButton() {
 }
 
 function ShowStopsButton({ onPress }) {
-  const stopCount = useSelector(selectMatchCountOfSelection);
+  const stopCount = useSelector(selectMatchCount);
   return (
     <Button
       label={`Show ${formatCount(stopCount, 'stop')}`}

@@ -3,11 +3,15 @@ import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from '../../components';
 import { useManualSync } from '../../hooks/useManualSync';
+import {
+  selectHeadingCollectorId,
+  selectListedAssignmentIds,
+  selectScope,
+} from '../../store/selectors';
 import { searchAndFiltersCleared } from '../../store/stopFiltersSlice';
 import { spacing } from '../../theme';
 import { CollectorHeading } from './CollectorHeading';
 import { ListCell } from './ListCell';
-import { isHeading, selectStopListItems } from './selectStopListItems';
 import { StopRow } from './StopRow';
 import { useDrawDistance } from './useDrawDistance';
 import { useScrollToCurrentStop } from './useScrollToCurrentStop';
@@ -16,34 +20,45 @@ import { useScrollToCurrentStop } from './useScrollToCurrentStop';
 const MAX_POOLED_CELL_COUNT = 1;
 const NO_POSITION_MAINTENANCE = { disabled: true };
 
-function getItemKey(item) {
-  return isHeading(item) ? `heading/${item.collectorId}` : item;
-}
-
-function getItemType(item) {
-  return isHeading(item) ? 'heading' : 'stop';
+function getItemKey(assignmentId) {
+  return assignmentId;
 }
 
 function renderItem({ item }) {
-  return isHeading(item) ? (
-    <CollectorHeading collectorId={item.collectorId} />
-  ) : (
-    <StopRow assignmentId={item} />
+  return <StopListItem assignmentId={item} />;
+}
+
+/**
+ * A heading is part of its first stop's item. As an item of its own, its small
+ * height would make FlashList measure and render several times per keystroke.
+ */
+function StopListItem({ assignmentId }) {
+  const collectorId = useSelector(state =>
+    selectHeadingCollectorId(state, assignmentId),
+  );
+  return (
+    <>
+      {collectorId && <CollectorHeading collectorId={collectorId} />}
+      <StopRow assignmentId={assignmentId} />
+    </>
   );
 }
 
-function getContentStyle(items) {
+function getContentStyle(items, hasHeadings) {
   if (items.length === 0) {
     return styles.empty;
   }
   // A heading brings its own spacing.
-  return isHeading(items[0]) ? undefined : styles.content;
+  return hasHeadings ? undefined : styles.content;
 }
 
 export function StopList() {
   // FlashList mutates its layouts while it renders, and throws if React discards
   // that render. Its data must not come from `useDeferredValue` or a transition.
-  const items = useSelector(selectStopListItems);
+  const items = useSelector(selectListedAssignmentIds);
+  const hasHeadings = useSelector(
+    state => selectScope(state).type !== 'collector',
+  );
   const { listRef, onLoad } = useScrollToCurrentStop(items);
   const { drawDistance, onScroll } = useDrawDistance(items);
   const { refreshControl } = useManualSync();
@@ -54,7 +69,6 @@ export function StopList() {
       onScroll={onScroll}
       testID="stop-list"
       data={items}
-      getItemType={getItemType}
       keyExtractor={getItemKey}
       renderItem={renderItem}
       drawDistance={drawDistance}
@@ -65,7 +79,7 @@ export function StopList() {
       maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={getContentStyle(items)}
+      contentContainerStyle={getContentStyle(items, hasHeadings)}
     />
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import {
@@ -25,7 +24,7 @@ import { selectStopRow } from './selectStopRow';
 const MAX_INLINE_NAME_LENGTH = 28;
 const VERTICAL_PADDING = 10;
 
-export const StopRow = memo(function StopRowContent({ assignmentId }) {
+export function StopRow({ assignmentId }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const row = useSelector(
@@ -100,7 +99,7 @@ export const StopRow = memo(function StopRowContent({ assignmentId }) {
       )}
     </View>
   );
-});
+}
 
 function Detail({ icon, tone, children }) {
   const styles = useStyles();

@@ -7,7 +7,6 @@ import { useServices } from '../../hooks/useServices';
 import {
   selectCurrentAssignmentId,
   selectDayProgress,
-  selectMatchCount,
   selectScope,
   selectStopFilters,
 } from '../../store/selectors';
@@ -54,7 +53,6 @@ export function useScrollToCurrentStop(items) {
   const scope = useSelector(selectScope);
   const currentId = useSelector(selectCurrentAssignmentId);
   const { doneCount, stopCount } = useSelector(selectDayProgress);
-  const matchCount = useSelector(selectMatchCount);
 
   useEffect(() => {
     const previous = previousRef.current;
@@ -65,7 +63,7 @@ export function useScrollToCurrentStop(items) {
     previousRef.current = next;
 
     const isNewList = previous?.filters !== filters || previous.scope !== scope;
-    const isNarrowed = isNewList && matchCount < stopCount;
+    const isNarrowed = isNewList && items.length < stopCount;
     const index = isNarrowed ? -1 : items.indexOf(currentId);
     if (index >= 0) {
       listRef.current.scrollToIndex({
@@ -87,7 +85,6 @@ export function useScrollToCurrentStop(items) {
     currentId,
     doneCount,
     stopCount,
-    matchCount,
   ]);
 
   const onLoad = useCallback(() => setIsLoaded(true), []);

@@ -5,6 +5,7 @@ export * from './recordSelectors';
 export * from './routeMapSelectors';
 export * from './sessionSelectors';
 export * from './stopDetailSelectors';
+export * from './stopFilterSelectors';
 export * from './stopListSelectors';
 export * from './syncSelectors';
 export * from './teamSelectors';
