@@ -3,6 +3,7 @@ const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 const {
+  findFontSources,
   findMissingApiUses,
   findToolingSources,
   measurePackages,
@@ -63,7 +64,7 @@ function readSourceMap(bundlePath) {
 
 function findErrors(code, sourceMap) {
   return [
-    ...findToolingSources(sourceMap).map(
+    ...[...findToolingSources(sourceMap), ...findFontSources(sourceMap)].map(
       source => `${source} must not be in a release bundle`,
     ),
     ...findMissingApiUses(code, sourceMap).map(

@@ -6,6 +6,7 @@ const { hermesRules } = require('./hermesRules');
 // Each function takes a source map whose sources are relative to the project.
 
 const TOOLING_PATTERN = /^(dev|test|e2e|server|scripts)\/|\.test\.js$/;
+const FONT_PATTERN = /\.(otf|ttf)$/;
 const MODULE_START_PATTERN = /^(?=__d\()/m;
 const PACKAGE_PATTERN = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
 
@@ -16,6 +17,11 @@ function getPackageName(source) {
 
 function findToolingSources(sourceMap) {
   return sourceMap.sources.filter(source => TOOLING_PATTERN.test(source));
+}
+
+/** The native projects link every font, so one in a bundle is a second copy. */
+function findFontSources(sourceMap) {
+  return sourceMap.sources.filter(source => FONT_PATTERN.test(source));
 }
 
 /** Returns `{ source, line, api }` for each use that has not been reviewed. */
@@ -72,4 +78,9 @@ function measurePackages(code, sourceMap) {
   return [...byteCounts].sort((first, second) => second[1] - first[1]);
 }
 
-module.exports = { findMissingApiUses, findToolingSources, measurePackages };
+module.exports = {
+  findFontSources,
+  findMissingApiUses,
+  findToolingSources,
+  measurePackages,
+};

@@ -1,4 +1,5 @@
 import {
+  findFontSources,
   findMissingApiUses,
   findToolingSources,
   measurePackages,
@@ -68,5 +69,13 @@ test('sums bytes by package, largest first', () => {
   expect(measurePackages('__d(a);\n__d(b);\n__d(c);\n', sourceMap)).toEqual([
     ['library', 16],
     ['src', 8],
+  ]);
+});
+
+test('findFontSources returns the fonts among the sources', () => {
+  const sources = ['src/theme/fonts.js', 'node_modules/icons/fonts/Icons.ttf'];
+
+  expect(findFontSources({ sources })).toEqual([
+    'node_modules/icons/fonts/Icons.ttf',
   ]);
 });
