@@ -11,6 +11,7 @@ import {
 import { useColors } from '../../theme';
 import { CollectorDrawer } from './CollectorDrawer';
 import { OrderDrawer } from './OrderDrawer';
+import { PauseWhileUnfocused } from './PauseWhileUnfocused';
 import { PinCard } from './PinCard';
 import { PreviewDrawer } from './PreviewDrawer';
 import { RouteMap } from './RouteMap';
@@ -22,8 +23,10 @@ export function RouteMapScreen() {
   useDiscardOutdatedPreview();
   return (
     <Screen>
-      <RouteMapHeader />
-      <RouteMapBody />
+      <PauseWhileUnfocused>
+        <RouteMapHeader />
+        <RouteMapBody />
+      </PauseWhileUnfocused>
     </Screen>
   );
 }
