@@ -79,6 +79,13 @@ function restrictImports(files, patterns) {
   };
 }
 
+// React Compiler caches a render's results, so a render must be pure.
+const COMPILER_RULES = {
+  'react-hooks/globals': 'error',
+  'react-hooks/immutability': 'error',
+  'react-hooks/purity': 'error',
+};
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -95,7 +102,7 @@ module.exports = {
     {
       files: ['index.js', 'src/**', 'domain/**'],
       excludedFiles: TEST_FILES,
-      rules: hermesRules,
+      rules: { ...hermesRules, ...COMPILER_RULES },
     },
     restrictImports(['index.js', 'src/native/**'], PHONE_PATTERNS),
     {

@@ -71,17 +71,17 @@ export function putRecords(records, name, recordList) {
   if (recordList.length === 0) {
     return records;
   }
-  const collection = records[name];
-  const changesById = new Map(recordList.map(record => [record.id, record]));
-  return {
-    ...records,
-    [name]: indexById([
-      ...listRecords(collection).map(
-        record => changesById.get(record.id) ?? record,
-      ),
-      ...[...changesById.values()].filter(({ id }) => !collection[id]),
-    ]),
-  };
+  const nextList = [...listRecords(records[name])];
+  const recordsById = new Map(recordList.map(record => [record.id, record]));
+  for (const [id, record] of recordsById) {
+    const previous = records[name][id];
+    if (!previous) {
+      nextList.push(record);
+    } else if (previous !== record) {
+      nextList[nextList.indexOf(previous)] = record;
+    }
+  }
+  return { ...records, [name]: indexById(nextList) };
 }
 
 export function filterRecords(records, name, shouldKeep) {

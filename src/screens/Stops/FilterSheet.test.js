@@ -57,6 +57,38 @@ describe('filters', () => {
     expect(getStopNames()).toEqual(expectedNames);
   });
 
+  test('count the matches on the button before they apply', async () => {
+    await renderStops();
+    await press('Filter stops');
+
+    await press('Bar', 'checkbox');
+
+    expect(
+      screen.getByRole('button', { name: 'Show 2 stops' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('do not change the list behind the open sheet', async () => {
+    await renderStops();
+    await press('Filter stops');
+
+    await press('Bar', 'checkbox');
+
+    expect(
+      screen.getAllByTestId('stop-row', { includeHiddenElements: true }),
+    ).toHaveLength(4);
+  });
+
+  test('apply when the backdrop closes the sheet', async () => {
+    await renderStops();
+    await press('Filter stops');
+    await press('Casino', 'checkbox');
+
+    await press('Close');
+
+    expect(getStopNames()).toEqual(['Grand Casino']);
+  });
+
   test('count each selected value on the badge', async () => {
     await renderStops();
 
@@ -83,6 +115,17 @@ describe('filters', () => {
     await press('Clear');
 
     expect(screen.queryAllByRole('checkbox', { checked: true })).toEqual([]);
+  });
+
+  test('restore the list after Clear', async () => {
+    await renderStops();
+    await applyFilters('Bar');
+    await press(/^Filter stops/);
+
+    await press('Clear');
+    await press('Show 4 stops');
+
+    expect(getStopNames()).toHaveLength(4);
   });
 
   test('do not affect the progress', async () => {

@@ -1,0 +1,50 @@
+import { buildTeamRecords } from '../../../test/supervisorHelpers';
+import { createTestServer, signInDevice } from '../../../test/testDevice';
+import {
+  reassignAssignments,
+  startAssignment,
+} from '../../controllers/assignmentController';
+import { selectVisibleDays } from './assignmentSelectors';
+
+let device;
+
+beforeEach(async () => {
+  device = await signInDevice(createTestServer(buildTeamRecords()), 'sam');
+});
+
+function getDay(collectorId) {
+  return device
+    .select(selectVisibleDays)
+    .find(day => day.collectorId === collectorId);
+}
+
+test('a write keeps the day object of every other collector', async () => {
+  const previousDay = getDay('marcus');
+
+  await device.run(startAssignment('stop-2'));
+
+  expect(getDay('marcus')).toBe(previousDay);
+});
+
+test('a day has the change to a stop that is not its first', async () => {
+  getDay('dana');
+
+  await device.run(startAssignment('stop-2'));
+
+  expect(getDay('dana').assignments.map(({ status }) => status)).toEqual([
+    'pending',
+    'in_progress',
+    'pending',
+  ]);
+});
+
+test('a day loses its last stop when that is reassigned', async () => {
+  getDay('dana');
+
+  await device.run(reassignAssignments(['stop-3'], 'marcus'));
+
+  expect(getDay('dana').assignments.map(({ id }) => id)).toEqual([
+    'stop-1',
+    'stop-2',
+  ]);
+});
