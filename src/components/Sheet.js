@@ -25,6 +25,8 @@ export function Sheet({
   backdropOpacity = BACKDROP_OPACITY,
   ...contentProps
 }) {
+  // It reads `visiblePropsRef` while rendering, which React Compiler cannot cache.
+  'use no memo';
   const styles = useStyles();
   const colors = useColors();
   const isMotionReduced = useReducedMotion();

@@ -17,14 +17,14 @@ export function Touchable({
 }) {
   const isPendingRef = useRef(false);
 
-  function runAction(event) {
+  async function runAction(event) {
     recordTap(event);
     const result = onPress();
     if (typeof result?.finally !== 'function') {
       return;
     }
     isPendingRef.current = true;
-    result.finally(() => {
+    await result.finally(() => {
       isPendingRef.current = false;
     });
   }

@@ -39,7 +39,11 @@ export function indexById(recordList) {
 
 /** Returns the list that `collection` was created from. Neither may be mutated. */
 export function listRecords(collection) {
-  return recordListsByCollection.get(collection);
+  const recordList = recordListsByCollection.get(collection);
+  if (!recordList) {
+    throw new Error('listRecords requires a collection created by indexById');
+  }
+  return recordList;
 }
 
 export function createEmptyRecords() {

@@ -37,3 +37,9 @@ describe('putRecords', () => {
     expect(listRecords(records.routes)).toEqual([NORTH]);
   });
 });
+
+test('listRecords rejects a copy of a collection', () => {
+  const copy = { ...buildRecords(NORTH).routes };
+
+  expect(() => listRecords(copy)).toThrow('created by indexById');
+});

@@ -113,10 +113,10 @@ export function createRepository({
     });
   }
 
-  /** Checks a draft against the rules and stores it. Returns `{ writes, view }` or `{ errorCode }`. */
-  async function storeDraft(draft, { writes, view }) {
+  /** Checks a draft against the rules and stores it. Returns `{ writes, affectedRecords }` or `{ errorCode }`. */
+  async function storeDraft(draft, { writes, affectedRecords }) {
     if (!draft || draft.errorCode) {
-      return draft ?? { writes, view };
+      return draft ?? { writes, affectedRecords };
     }
     const { session } = getState();
     const write = {
@@ -128,12 +128,12 @@ export function createRepository({
       rejectionCode: null,
       ...draft,
     };
-    const { errorCode, records } = applyWrite(view, write, session);
+    const { errorCode, records } = applyWrite(affectedRecords, write, session);
     if (errorCode) {
       return { errorCode };
     }
     return queueStorage.putWrite(write).then(
-      () => ({ writes: [...writes, write], view: records }),
+      () => ({ writes: [...writes, write], affectedRecords: records }),
       () => ({ errorCode: 'storage_failed' }),
     );
   }
@@ -146,27 +146,23 @@ export function createRepository({
    */
   async function addWrites(createDrafts) {
     const errorCodes = [];
-    const { records } = getState();
-    const drafts = createDrafts(getState());
-    let { writes } = records;
-    let view = pickAffectedRecords(
-      records.view,
+    const state = getState();
+    const drafts = createDrafts(state);
+    let { writes } = state.records;
+    let affectedRecords = pickAffectedRecords(
+      state.records.view,
       drafts.filter(draft => draft?.payload),
     );
     for (const draft of drafts) {
-      const result = await storeDraft(draft, { writes, view });
+      const result = await storeDraft(draft, { writes, affectedRecords });
       if (result.errorCode) {
         errorCodes.push(result.errorCode);
       } else {
-        ({ writes, view } = result);
+        ({ writes, affectedRecords } = result);
       }
     }
-    dispatch(
-      recordsChanged({
-        writes,
-        view: mergeAffectedRecords(records.view, view),
-      }),
-    );
+    const view = mergeAffectedRecords(state.records.view, affectedRecords);
+    dispatch(recordsChanged({ writes, view }));
     return { errorCodes };
   }
 

@@ -15,6 +15,7 @@ export function makeStyles(buildStyles) {
   };
 }
 
+/** Returns a hook with one shared style per color name, for components that a list repeats. */
 function makeColorStyles(property) {
   return makeStyles(({ colors }) =>
     Object.fromEntries(
@@ -26,7 +27,6 @@ function makeColorStyles(property) {
   );
 }
 
-/** Return one shared style per color name, for components that a list repeats. */
 export const useTextColorStyles = makeColorStyles('color');
 export const useBackgroundStyles = makeColorStyles('backgroundColor');
 

@@ -18,7 +18,7 @@ export function CashLoadTab({
   hasActionBar,
 }) {
   const cashLoadVersion = useSelector(
-    state => selectAssignment(state, assignmentId).cashLoadVersion,
+    state => selectAssignment(state, assignmentId)?.cashLoadVersion,
   );
   const scrollViewRef = useRef(null);
   const shouldAnimate = !useReducedMotion();

@@ -24,7 +24,7 @@ import { TextCard } from './TextCard';
 
 export function LocationTab({ assignmentId, isSelected, hasActionBar }) {
   const locationId = useSelector(
-    state => selectAssignment(state, assignmentId).locationId,
+    state => selectAssignment(state, assignmentId)?.locationId,
   );
   const location = useSelector(state => selectLocation(state, locationId));
   const isAppActive = useSelector(selectIsAppActive);

@@ -17,6 +17,7 @@ import {
 } from '../../controllers/assignmentController';
 import { useRunController } from '../../hooks/useRunController';
 import {
+  selectAssignment,
   selectIsAssignmentReadOnly,
   selectIsSupervisor,
 } from '../../store/selectors';
@@ -26,8 +27,10 @@ import { useAssignment } from './useAssignment';
 import { useStartStop } from './useStartStop';
 
 /** Whether the stop's status, its date and the user's role allow any action. */
-export function selectHasActions(state, assignment) {
+export function selectHasActions(state, assignmentId) {
+  const assignment = selectAssignment(state, assignmentId);
   return (
+    assignment !== undefined &&
     !selectIsAssignmentReadOnly(state, assignment) &&
     (!isFinishedStatus(assignment.status) || selectIsSupervisor(state))
   );

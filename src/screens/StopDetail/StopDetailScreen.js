@@ -37,7 +37,7 @@ function StopDetail({ assignmentId, note }) {
   const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const hasActionBar = useSelector(state =>
-    selectHasActions(state, selectAssignment(state, assignmentId)),
+    selectHasActions(state, assignmentId),
   );
   // The tabs only need it for their bottom padding, which can follow later.
   const hasActionBarBelowTabs = useDeferredValue(hasActionBar);

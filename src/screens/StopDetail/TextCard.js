@@ -1,12 +1,7 @@
-import { memo } from 'react';
 import { Card, Text } from '../../components';
 
 /** Free text from the back office. Without `text` it shows `emptyText`, or nothing. */
-export const TextCard = memo(function TextCardContent({
-  text,
-  emptyText,
-  ...cardProps
-}) {
+export function TextCard({ text, emptyText, ...cardProps }) {
   if (!text && !emptyText) {
     return null;
   }
@@ -19,4 +14,4 @@ export const TextCard = memo(function TextCardContent({
       )}
     </Card>
   );
-});
+}

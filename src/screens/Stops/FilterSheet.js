@@ -21,9 +21,10 @@ import {
   STATUS_LABELS,
 } from '../../utils/labels';
 
-/** It covers the list, which therefore takes the selection only once the sheet closes. */
+/** The sheet covers the list, so the selection applies only when it closes. */
 export function FilterSheet({ isVisible, onClose }) {
   const dispatch = useDispatch();
+  // The cleanup runs on closing, and also if the sheet unmounts while open.
   useEffect(() => {
     return isVisible ? () => dispatch(filtersApplied()) : undefined;
   }, [dispatch, isVisible]);

@@ -7,6 +7,7 @@ import {
   selectHeadingCollectorId,
   selectListedAssignmentIds,
   selectScope,
+  selectStopFilters,
 } from '../../store/selectors';
 import { searchAndFiltersCleared } from '../../store/stopFiltersSlice';
 import { spacing } from '../../theme';
@@ -60,7 +61,8 @@ export function StopList() {
     state => selectScope(state).type !== 'collector',
   );
   const { listRef, onLoad } = useScrollToCurrentStop(items);
-  const { drawDistance, onScroll } = useDrawDistance(items);
+  const filters = useSelector(selectStopFilters);
+  const { drawDistance, onScroll } = useDrawDistance(items, filters);
   const { refreshControl } = useManualSync();
   return (
     <FlashList

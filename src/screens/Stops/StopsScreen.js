@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSelector } from 'react-redux';
 import { Screen, StopsEmptyState } from '../../components';
@@ -12,16 +13,31 @@ import { StopListSkeleton } from './StopListSkeleton';
 import { StopsBanners } from './StopsBanners';
 import { StopsHeader } from './StopsHeader';
 
-/** The list ends at the keyboard, which would cover the no-match state of a search. */
 export function StopsScreen() {
   return (
     <Screen>
-      <KeyboardAvoidingView behavior="padding" style={styles.content}>
+      <AboveKeyboard>
         <StopsHeader />
         <StopsBanners />
         <StopsBody />
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Screen>
+  );
+}
+
+/** Ends the list at the keyboard, which would cover the no-match state of a search. */
+function AboveKeyboard({ children }) {
+  const isFocused = useIsFocused();
+  const { height } = useWindowDimensions();
+  // The offset ignores another screen's keyboard. `enabled={false}` would keep the last padding.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={isFocused ? 0 : -height}
+      style={styles.content}
+    >
+      {children}
+    </KeyboardAvoidingView>
   );
 }
 

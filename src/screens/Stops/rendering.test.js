@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildAssignment } from '../../../test/factories';
 import { enterText, press, renderApp } from '../../../test/renderApp';
 import { openStop } from '../../../test/stopDetailHelpers';
-import * as dayProgressBarModule from './DayProgressBar';
+import * as stopsHeaderModule from './StopsHeader';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -69,14 +69,14 @@ test('a line update renders no row that already waits to sync', async () => {
 });
 
 test('a line update does not render the header of Stops', async () => {
-  const renderProgress = jest.spyOn(dayProgressBarModule, 'DayProgressBar');
+  const renderHeader = jest.spyOn(stopsHeaderModule, 'StopsHeader');
   await renderApp();
   await startFirstStop();
-  renderProgress.mockClear();
+  renderHeader.mockClear();
 
   await markCassetteDone();
 
-  expect(renderProgress).not.toHaveBeenCalled();
+  expect(renderHeader).not.toHaveBeenCalled();
 });
 
 test('Complete renders only its row and the next stop’s', async () => {

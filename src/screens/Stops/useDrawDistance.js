@@ -4,14 +4,25 @@ import { useState } from 'react';
 const SCROLLING_DRAW_DISTANCE = 250;
 
 /**
- * Returns the list's `drawDistance` and `onScroll`. From a change of `items` until
- * the next scroll the distance is 0, because each keystroke of a search would
- * replace the rows beyond the edges before anyone sees them.
+ * Returns the list's `drawDistance` and `onScroll`. After a change of `filters` has
+ * changed `items`, the distance is 0 until the next scroll, because each keystroke
+ * of a search would replace the rows beyond the edges before anyone sees them.
  */
-export function useDrawDistance(items) {
-  const [itemsAtLastScroll, setItemsAtLastScroll] = useState(items);
+export function useDrawDistance(items, filters) {
+  const [previous, setPrevious] = useState({ items, filters });
+  const [drawDistance, setDrawDistance] = useState(SCROLLING_DRAW_DISTANCE);
+
+  const haveItemsChanged = items !== previous.items;
+  const haveFiltersChanged = filters !== previous.filters;
+  if (haveItemsChanged || haveFiltersChanged) {
+    setPrevious({ items, filters });
+  }
+  if (haveItemsChanged && haveFiltersChanged) {
+    setDrawDistance(0);
+  }
+
   return {
-    drawDistance: items === itemsAtLastScroll ? SCROLLING_DRAW_DISTANCE : 0,
-    onScroll: () => setItemsAtLastScroll(items),
+    drawDistance,
+    onScroll: () => setDrawDistance(SCROLLING_DRAW_DISTANCE),
   };
 }

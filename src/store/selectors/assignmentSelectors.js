@@ -34,7 +34,7 @@ export function selectScopeName(state) {
 }
 
 /**
- * @typedef {object} Day One collector's stops on one date. It remains the same
+ * @typedef {object} CollectorDay One collector's stops on one date. It remains the same
  * object until one of them changes, so what is derived from it can be cached.
  * @property {string} collectorId
  * @property {object[]} assignments In sequence order, and never empty.
@@ -51,7 +51,7 @@ function hasSameItems(first, second) {
   );
 }
 
-function getDay(group) {
+function getOrCreateDay(group) {
   const cached = cachedDaysByFirstAssignment.get(group[0]);
   if (cached && hasSameItems(cached.group, group)) {
     return cached.day;
@@ -64,15 +64,15 @@ function getDay(group) {
   return day;
 }
 
-/** Every cached `Day` of the selected date. */
-export const selectDateDays = createSelector(
+/** Every cached `CollectorDay` of the selected date. */
+export const selectCollectorDays = createSelector(
   [selectAssignmentList, selectSelectedDate],
   (assignments, date) => {
     const groups = groupBy(
       assignments.filter(assignment => assignment.date === date),
       ({ collectorId }) => collectorId,
     );
-    return Array.from(groups.values(), getDay);
+    return Array.from(groups.values(), getOrCreateDay);
   },
 );
 
@@ -82,7 +82,7 @@ function listInSequenceOrder(days) {
 
 /** Every cached stop of the selected date, in sequence order. */
 export const selectDateAssignments = createSelector(
-  [selectDateDays],
+  [selectCollectorDays],
   listInSequenceOrder,
 );
 
@@ -97,15 +97,15 @@ function isInScope(assignment, scope) {
   }
 }
 
-/** Returns the `Day` of those stops of `day` that are in `scope`, or `null`. */
+/** Returns the `CollectorDay` of those stops of `day` that are in `scope`, or `null`. */
 const restrictDayToScope = weakMapMemoize((day, scope) => {
   const assignments = day.assignments.filter(item => isInScope(item, scope));
   return assignments.length > 0 ? { ...day, assignments } : null;
 });
 
-/** The stops that Stops and Map show, before search and filters, by `Day`. */
+/** The stops that Stops and Map show, before search and filters, by `CollectorDay`. */
 export const selectVisibleDays = createSelector(
-  [selectDateDays, selectScope],
+  [selectCollectorDays, selectScope],
   (days, scope) =>
     days.map(day => restrictDayToScope(day, scope)).filter(Boolean),
 );

@@ -1,7 +1,7 @@
 import { isDateReadOnly, reorderAssignments } from '@dropline/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import {
-  selectDateDays,
+  selectCollectorDays,
   selectVisibleDays,
   selectVisibleAssignments,
 } from './assignmentSelectors';
@@ -17,7 +17,7 @@ export const selectOptimization = state => state.optimization;
  * whole day can be reordered, because a reorder renumbers all of it.
  */
 export const selectDayCollectorId = createSelector(
-  [selectVisibleDays, selectDateDays],
+  [selectVisibleDays, selectCollectorDays],
   (days, dateDays) => {
     if (days.length !== 1) {
       return null;

@@ -53,21 +53,26 @@ const listFilterEntries = weakMapMemoize((day, locations) =>
   }),
 );
 
-const selectUsersByName = createSelector([selectUsersById], users =>
-  Object.values(users).sort(compareByName),
+const selectNameRanksByUserId = createSelector(
+  [selectUsersById],
+  users =>
+    new Map(
+      Object.values(users)
+        .sort(compareByName)
+        .map(({ id }, rank) => [id, rank]),
+    ),
 );
 
 /** The entries of the visible stops, by collector name and then by sequence. */
 const selectFilterEntries = createSelector(
-  [selectVisibleDays, selectLocationsById, selectUsersByName],
-  (days, locations, users) => {
-    const entriesByCollectorId = new Map(
-      days.map(day => [day.collectorId, listFilterEntries(day, locations)]),
-    );
-    // `flatMap` is many times slower than `concat` for thousands of entries.
-    return [].concat(
-      ...users.map(({ id }) => entriesByCollectorId.get(id) ?? []),
-    );
+  [selectVisibleDays, selectLocationsById, selectNameRanksByUserId],
+  (days, locations, ranks) => {
+    const getRank = day => ranks.get(day.collectorId) ?? ranks.size;
+    const entryLists = [...days]
+      .sort((first, second) => getRank(first) - getRank(second))
+      .map(day => listFilterEntries(day, locations));
+    // `flat` is many times slower than `concat` for thousands of entries.
+    return [].concat(...entryLists);
   },
 );
 
