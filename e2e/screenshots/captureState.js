@@ -10,6 +10,7 @@ import { reachState } from './reachState.js';
 const REGULAR_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
 const LAYOUT_DURATION_MS = 300;
+const MAX_LIST_PAGE_COUNT = 20;
 
 // Roles and contrast do not depend on size, so axe-core runs once per theme.
 const VARIANTS = [
@@ -39,6 +40,23 @@ async function scanVariant(phone, { shouldRunAxe }) {
   return [...accessibilityProblems, ...(await findLayoutProblems(phone.page))];
 }
 
+/** A variant can move a row of Stops so far out of view that the list unmounts it. */
+async function scrollToText(phone, text) {
+  const locator = phone.getText(text);
+  const list = phone.page.getByTestId('stop-list');
+  for (
+    let pageIndex = 0;
+    pageIndex < MAX_LIST_PAGE_COUNT && (await locator.count()) === 0;
+    pageIndex++
+  ) {
+    await list.evaluate((element, index) => {
+      element.scrollTop = index * element.clientHeight;
+    }, pageIndex);
+    await phone.runClock(LAYOUT_DURATION_MS);
+  }
+  await locator.evaluate(element => element.scrollIntoViewIfNeeded(false));
+}
+
 /** Saves a screenshot of `state` in each variant, and resolves to the findings. */
 export async function captureState(
   state,
@@ -63,9 +81,7 @@ export async function captureState(
       await applyVariant(phone, variant);
       // Scrolling can hide an overflow, so the scan comes first.
       const problems = await scanVariant(phone, variant);
-      await phone
-        .getText(state.text)
-        .evaluate(element => element.scrollIntoViewIfNeeded(false));
+      await scrollToText(phone, state.text);
       await saveScreenshot(variantName);
       findings.push(...problems.map(problem => `${variantName}: ${problem}`));
     }
