@@ -1,4 +1,4 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { createSearchMatcher, toSearchKey } from '../../utils/searchText';
 import { compareByName } from '../records';
 import {
@@ -8,6 +8,7 @@ import {
 } from './assignmentSelectors';
 import { REUSE_EQUAL_RESULT } from './memoizeOptions';
 import {
+  selectAssignment,
   selectLocationsById,
   selectRoutesById,
   selectUsersById,
@@ -38,18 +39,10 @@ export const selectFilterRoutes = createSelector(
 
 /** Gathers what search and filters compare, so that a keystroke only compares. */
 const listFilterEntries = weakMapMemoize((day, locations) =>
-  day.assignments.map(({ id, collectorId, locationId, status, routeId }) => {
+  day.assignments.map(({ id, locationId, status, routeId }) => {
     const { name, accountType, frequency } = locations[locationId];
     const searchKey = toSearchKey(name);
-    return {
-      id,
-      collectorId,
-      searchKey,
-      accountType,
-      frequency,
-      status,
-      routeId,
-    };
+    return { id, searchKey, accountType, frequency, status, routeId };
   }),
 );
 
@@ -63,16 +56,11 @@ const selectNameRanksByUserId = createSelector(
     ),
 );
 
-/** The entries of the visible stops, by collector name and then by sequence. */
-const selectFilterEntries = createSelector(
-  [selectVisibleDays, selectLocationsById, selectNameRanksByUserId],
-  (days, locations, ranks) => {
+const selectDaysByCollectorName = createSelector(
+  [selectVisibleDays, selectNameRanksByUserId],
+  (days, ranks) => {
     const getRank = day => ranks.get(day.collectorId) ?? ranks.size;
-    const entryLists = [...days]
-      .sort((first, second) => getRank(first) - getRank(second))
-      .map(day => listFilterEntries(day, locations));
-    // `flat` is many times slower than `concat` for thousands of entries.
-    return [].concat(...entryLists);
+    return [...days].sort((first, second) => getRank(first) - getRank(second));
   },
 );
 
@@ -80,54 +68,68 @@ function isAllowed(selectedValues, value) {
   return selectedValues.length === 0 || selectedValues.includes(value);
 }
 
-/** Returns the entries that match `query` and every filter group. */
-function filterEntries(entries, query, groups) {
+/** Returns a predicate on filter entries that requires `query` and every filter group. */
+function createEntryMatcher(query, groups) {
   const { accountType, status, frequency, routeId } = groups;
   const isQueryMatch = createSearchMatcher(query);
-  return entries.filter(
-    entry =>
-      isAllowed(accountType, entry.accountType) &&
-      isAllowed(status, entry.status) &&
-      isAllowed(frequency, entry.frequency) &&
-      isAllowed(routeId, entry.routeId) &&
-      isQueryMatch(entry.searchKey),
+  return entry =>
+    isAllowed(accountType, entry.accountType) &&
+    isAllowed(status, entry.status) &&
+    isAllowed(frequency, entry.frequency) &&
+    isAllowed(routeId, entry.routeId) &&
+    isQueryMatch(entry.searchKey);
+}
+
+/** Cached by day, so that a write filters only its own day again. */
+const listMatchingIds = weakMapMemoize((entries, isMatch) =>
+  entries.filter(isMatch).map(({ id }) => id),
+);
+
+/** Creates a selector of each visible day's matching ids, in the order of the list. */
+function createIdListsSelector(selectGroups) {
+  const selectMatcher = createSelector(
+    [selectSearchQuery, selectGroups],
+    createEntryMatcher,
+    { memoize: lruMemoize },
+  );
+  return createSelector(
+    [selectDaysByCollectorName, selectLocationsById, selectMatcher],
+    (days, locations, isMatch) =>
+      days.map(day =>
+        listMatchingIds(listFilterEntries(day, locations), isMatch),
+      ),
   );
 }
 
 /** The number of stops that the list will have when the filter sheet closes. */
 export const selectMatchCount = createSelector(
-  [selectFilterEntries, selectSearchQuery, selectFilterGroups],
-  (entries, query, groups) => filterEntries(entries, query, groups).length,
+  [createIdListsSelector(selectFilterGroups)],
+  idLists => idLists.reduce((count, ids) => count + ids.length, 0),
 );
 
-const selectListedEntries = createSelector(
-  [selectFilterEntries, selectStopFilters],
-  (entries, { query, groups }) => filterEntries(entries, query, groups),
+const selectListedIdLists = createIdListsSelector(
+  state => selectStopFilters(state).groups,
 );
 
 /** The list holds ids, so that a change to a stop renders only its row. */
 export const selectListedAssignmentIds = createSelector(
-  [selectListedEntries],
-  entries => entries.map(({ id }) => id),
+  [selectListedIdLists],
+  // `flat` is many times slower than `concat` for thousands of ids.
+  idLists => [].concat(...idLists),
   REUSE_EQUAL_RESULT,
 );
 
-const selectCollectorIdsByFirstListedId = createSelector(
-  [selectListedEntries],
-  entries => {
-    const firstEntries = entries.filter(
-      ({ collectorId }, index) =>
-        collectorId !== entries[index - 1]?.collectorId,
-    );
-    return new Map(
-      firstEntries.map(({ id, collectorId }) => [id, collectorId]),
-    );
-  },
+const selectFirstListedIds = createSelector(
+  [selectListedIdLists],
+  idLists => new Set(idLists.map(ids => ids[0])),
 );
 
 /** The collector whose heading precedes the stop in the list, or `undefined`. */
 export function selectHeadingCollectorId(state, assignmentId) {
-  return selectScope(state).type === 'collector'
-    ? undefined
-    : selectCollectorIdsByFirstListedId(state).get(assignmentId);
+  const hasHeading =
+    selectScope(state).type !== 'collector' &&
+    selectFirstListedIds(state).has(assignmentId);
+  return hasHeading
+    ? selectAssignment(state, assignmentId).collectorId
+    : undefined;
 }
