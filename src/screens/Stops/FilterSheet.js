@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button, ChipGroup, ChoiceChip, Sheet } from '../../components';
 import {
   selectActiveFilterCount,
-  selectFilterGroups,
+  selectSelectedFilterGroups,
   selectFilterRoutes,
   selectMatchCount,
 } from '../../store/selectors';
@@ -73,7 +73,7 @@ function FilterGroup({ title, group, options }) {
 function FilterChip({ group, value, label }) {
   const dispatch = useDispatch();
   const isSelected = useSelector(state =>
-    selectFilterGroups(state)[group].includes(value),
+    selectSelectedFilterGroups(state)[group].includes(value),
   );
   return (
     <ChoiceChip

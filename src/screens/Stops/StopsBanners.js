@@ -157,7 +157,7 @@ const selectCentsToBringBack = createSelector(
 );
 
 /** The cash left over once all of today's stops are done, or else `null`. */
-function selectLeftoverCents(state) {
+function selectDayEndReturnCents(state) {
   const { doneCount, stopCount } = selectDayProgress(state);
   const isToday = selectSelectedDate(state) === selectToday(state);
   return isToday && stopCount > 0 && doneCount === stopCount
@@ -167,7 +167,7 @@ function selectLeftoverCents(state) {
 
 function AllDoneBanner({ style }) {
   const { formatAmount } = useAmountVisibility();
-  const valueCents = useSelector(selectLeftoverCents);
+  const valueCents = useSelector(selectDayEndReturnCents);
   if (valueCents === null) {
     return null;
   }

@@ -16,10 +16,11 @@ import {
 
 export const selectStopFilters = state => state.stopFilters.applied;
 export const selectSearchQuery = state => selectStopFilters(state).query;
-export const selectFilterGroups = state => state.stopFilters.selectedGroups;
+export const selectSelectedFilterGroups = state =>
+  state.stopFilters.selectedGroups;
 
 export function selectActiveFilterCount(state) {
-  return Object.values(selectFilterGroups(state)).flat().length;
+  return Object.values(selectSelectedFilterGroups(state)).flat().length;
 }
 
 /** The routes of the visible stops, and any route that is still selected. */
@@ -27,7 +28,7 @@ export const selectFilterRoutes = createSelector(
   [
     selectVisibleAssignments,
     selectRoutesById,
-    state => selectFilterGroups(state).routeId,
+    state => selectSelectedFilterGroups(state).routeId,
   ],
   (assignments, routes, selectedRouteIds) => {
     const routeIds = new Set(assignments.map(({ routeId }) => routeId));
@@ -103,7 +104,7 @@ function createIdListsSelector(selectGroups) {
 
 /** The number of stops that the list will have when the filter sheet closes. */
 export const selectMatchCount = createSelector(
-  [createIdListsSelector(selectFilterGroups)],
+  [createIdListsSelector(selectSelectedFilterGroups)],
   idLists => idLists.reduce((count, ids) => count + ids.length, 0),
 );
 
