@@ -1,4 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -14,6 +21,9 @@ import { CompactTextScope, RegularTextScope, Text } from './Text';
 
 const BACKDROP_OPACITY = 0.55;
 
+/** Supplies `SheetBody`, so that new content does not render `ActionSheet` again. */
+const SheetBodyContext = createContext(null);
+
 /**
  * A bottom sheet that its parent controls. A swipe, the backdrop and Android's
  * back button call `onClose`; the sheet closes when `isVisible` turns false.
@@ -27,9 +37,6 @@ export function Sheet({
 }) {
   // It reads `visiblePropsRef` while rendering, which React Compiler cannot cache.
   'use no memo';
-  const styles = useStyles();
-  const colors = useColors();
-  const isMotionReduced = useReducedMotion();
   const sheetRef = useRef(null);
   // Remounting after each close lets the sheet reopen during its exit animation.
   const [closeCount, setCloseCount] = useState(0);
@@ -41,9 +48,12 @@ export function Sheet({
 
   // The library keeps its first gesture callbacks, and the exit animation needs
   // the content as it was while visible.
-  const visiblePropsRef = useRef({ onClose, contentProps });
+  const visiblePropsRef = useRef(null);
   if (isVisible) {
-    visiblePropsRef.current = { onClose, contentProps };
+    visiblePropsRef.current = {
+      onClose,
+      content: <SheetContent {...contentProps} />,
+    };
   }
 
   useEffect(() => {
@@ -54,23 +64,40 @@ export function Sheet({
     }
   }, [isVisible, closeCount]);
 
-  function requestClose() {
+  const requestClose = useCallback(() => {
     visiblePropsRef.current.onClose();
     return false;
-  }
+  }, []);
 
-  function handleClosed() {
+  const handleClosed = useCallback(() => {
     setCloseCount(count => count + 1);
     setIsMounted(false);
-  }
+  }, []);
 
   if (!isMounted) {
     return null;
   }
+  const { content } = visiblePropsRef.current;
+  return (
+    <SheetBodyContext value={{ isVisible, content }}>
+      <SheetFrame
+        key={closeCount}
+        ref={sheetRef}
+        backdropOpacity={backdropOpacity}
+        onRequestClose={requestClose}
+        onClosed={handleClosed}
+      />
+    </SheetBodyContext>
+  );
+}
+
+function SheetFrame({ ref, backdropOpacity, onRequestClose, onClosed }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const isMotionReduced = useReducedMotion();
   return (
     <ActionSheet
-      key={closeCount}
-      ref={sheetRef}
+      ref={ref}
       gestureEnabled
       animated={!isMotionReduced}
       drawUnderStatusBar={false}
@@ -79,19 +106,25 @@ export function Sheet({
       backdropProps={{ role: 'button', 'aria-label': 'Close' }}
       containerStyle={styles.sheet}
       indicatorStyle={styles.handle}
-      onRequestClose={requestClose}
-      onClose={handleClosed}
+      onRequestClose={onRequestClose}
+      onClose={onClosed}
       ExtraOverlayComponent={<OverlayHost />}
     >
-      <View
-        aria-hidden={!isVisible}
-        style={[styles.body, !isVisible && styles.closing]}
-      >
-        <RegularTextScope>
-          <SheetContent {...visiblePropsRef.current.contentProps} />
-        </RegularTextScope>
-      </View>
+      <SheetBody />
     </ActionSheet>
+  );
+}
+
+function SheetBody() {
+  const styles = useStyles();
+  const { isVisible, content } = useContext(SheetBodyContext);
+  return (
+    <View
+      aria-hidden={!isVisible}
+      style={[styles.body, !isVisible && styles.closing]}
+    >
+      <RegularTextScope>{content}</RegularTextScope>
+    </View>
   );
 }
 

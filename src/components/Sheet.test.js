@@ -57,6 +57,17 @@ describe('sheet', () => {
     expect(screen.queryByText('Options')).toBeNull();
   });
 
+  test('does not render its modal again to start closing', async () => {
+    await openSheet();
+    const modalProps = screen.UNSAFE_getByType(Modal).props;
+
+    await press('Close');
+
+    // Jest hangs when it prints a difference between props that hold elements.
+    const hasRendered = screen.UNSAFE_getByType(Modal).props !== modalProps;
+    expect(hasRendered).toBe(false);
+  });
+
   test('reopens during its exit animation', async () => {
     await openSheet();
     await press('Close');
