@@ -8,6 +8,7 @@ import {
   selectDayProgress,
   selectSelectedDate,
 } from '../../store/selectors';
+import { DeferWhileUnfocused } from './DeferWhileUnfocused';
 import { StopList } from './StopList';
 import { StopListSkeleton } from './StopListSkeleton';
 import { StopsBanners } from './StopsBanners';
@@ -15,13 +16,15 @@ import { StopsHeader } from './StopsHeader';
 
 export function StopsScreen() {
   return (
-    <Screen>
-      <AboveKeyboard>
-        <StopsHeader />
-        <StopsBanners />
-        <StopsBody />
-      </AboveKeyboard>
-    </Screen>
+    <DeferWhileUnfocused>
+      <Screen>
+        <AboveKeyboard>
+          <StopsHeader />
+          <StopsBanners />
+          <StopsBody />
+        </AboveKeyboard>
+      </Screen>
+    </DeferWhileUnfocused>
   );
 }
 
