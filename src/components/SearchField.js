@@ -6,8 +6,10 @@ import {
   radii,
   sizes,
   spacing,
+  useBackgroundStyles,
   useColors,
   useIsDark,
+  useTextColorStyles,
 } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -27,12 +29,13 @@ export function SearchField({
 }) {
   const styles = useStyles();
   const colors = useColors();
+  const backgrounds = useBackgroundStyles();
+  const textColors = useTextColorStyles();
   const isDark = useIsDark();
   const { background, text, hint } = VARIANT_COLORS[variant];
+  const hasText = value !== '';
   return (
-    <View
-      style={[styles.field, { backgroundColor: colors[background] }, style]}
-    >
+    <View style={[styles.field, backgrounds[background], style]}>
       <Icon name="magnify" size={24} color={hint} />
       <TextInput
         role="searchbox"
@@ -48,9 +51,9 @@ export function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        style={[styles.input, { color: colors[text] }]}
+        style={[styles.input, textColors[text]]}
       />
-      {value !== '' && (
+      {hasText && (
         <IconButton
           label="Clear search"
           icon="close"

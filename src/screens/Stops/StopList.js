@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState } from '../../components';
 import { useManualSync } from '../../hooks/useManualSync';
@@ -75,6 +75,8 @@ export function StopList() {
       renderItem={renderItem}
       drawDistance={drawDistance}
       maxItemsInRecyclePool={MAX_POOLED_CELL_COUNT}
+      // The default is an `Animated.ScrollView`, which FlashList wraps in `Animated` again.
+      renderScrollComponent={ScrollView}
       CellRendererComponent={ListCell}
       ListEmptyComponent={NoMatchState}
       refreshControl={refreshControl}

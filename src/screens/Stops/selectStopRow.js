@@ -1,4 +1,5 @@
 import { getHoursOnDate, isFinishedStatus } from '@dropline/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
   selectAssignment,
   selectAssignmentRejections,
@@ -18,6 +19,9 @@ import {
   joinParts,
 } from '../../utils/formatText';
 import { ACCOUNT_TYPE_LABELS, STATUS_LABELS } from '../../utils/labels';
+
+/** `selectStopRow` runs for each mounted row after every action. */
+const formatCachedCashLoadSummary = weakMapMemoize(formatCashLoadSummary);
 
 function selectHoursTexts(state, { date }, location) {
   const dayHours = getHoursOnDate(location.hours, date);
@@ -70,7 +74,7 @@ export function selectStopRow(state, id) {
       ACCOUNT_TYPE_LABELS[location.accountType],
     ),
     ...selectHoursTexts(state, assignment, location),
-    cashLoad: formatCashLoadSummary(assignment.cashLoadLines),
+    cashLoad: formatCachedCashLoadSummary(assignment.cashLoadLines),
     discrepancyLabel: assignment.discrepancyNote ? 'Discrepancy noted' : null,
     queuedLabel: selectHasQueuedWrite(state, id) ? 'Waiting to sync' : null,
     rejectionWarning: selectRejectionWarning(state, assignment),

@@ -69,36 +69,42 @@ function isAllowed(selectedValues, value) {
   return selectedValues.length === 0 || selectedValues.includes(value);
 }
 
-/** Returns a predicate on filter entries that requires `query` and every filter group. */
-function createEntryMatcher(query, groups) {
-  const { accountType, status, frequency, routeId } = groups;
-  const isQueryMatch = createSearchMatcher(query);
-  return entry =>
+function isGroupMatch(entry, { accountType, status, frequency, routeId }) {
+  return (
     isAllowed(accountType, entry.accountType) &&
     isAllowed(status, entry.status) &&
     isAllowed(frequency, entry.frequency) &&
-    isAllowed(routeId, entry.routeId) &&
-    isQueryMatch(entry.searchKey);
+    isAllowed(routeId, entry.routeId)
+  );
 }
 
-/** Cached by day, so that a write filters only its own day again. */
-const listMatchingIds = weakMapMemoize((entries, isMatch) =>
-  entries.filter(isMatch).map(({ id }) => id),
+// Both steps are cached by day, so that a write filters only its own day again.
+const filterByGroups = weakMapMemoize((entries, groups) =>
+  entries.filter(entry => isGroupMatch(entry, groups)),
+);
+const listMatchingIds = weakMapMemoize((entries, isQueryMatch) =>
+  entries.filter(entry => isQueryMatch(entry.searchKey)).map(({ id }) => id),
+);
+
+const selectQueryMatcher = createSelector(
+  [selectSearchQuery],
+  createSearchMatcher,
+  { memoize: lruMemoize },
 );
 
 /** Creates a selector of each visible day's matching ids, in the order of the list. */
 function createIdListsSelector(selectGroups) {
-  const selectMatcher = createSelector(
-    [selectSearchQuery, selectGroups],
-    createEntryMatcher,
-    { memoize: lruMemoize },
+  const selectEntryLists = createSelector(
+    [selectDaysByCollectorName, selectLocationsById, selectGroups],
+    (days, locations, groups) =>
+      days.map(day =>
+        filterByGroups(listFilterEntries(day, locations), groups),
+      ),
   );
   return createSelector(
-    [selectDaysByCollectorName, selectLocationsById, selectMatcher],
-    (days, locations, isMatch) =>
-      days.map(day =>
-        listMatchingIds(listFilterEntries(day, locations), isMatch),
-      ),
+    [selectEntryLists, selectQueryMatcher],
+    (entryLists, isQueryMatch) =>
+      entryLists.map(entries => listMatchingIds(entries, isQueryMatch)),
   );
 }
 

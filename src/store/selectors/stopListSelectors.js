@@ -60,10 +60,14 @@ const toCachedLocalDateTime = lruMemoize(toLocalDateTime, {
   maxSize: CACHED_TIME_ZONE_COUNT,
 });
 
+/** Caches each location's status for `minute`, because rows select it after every action. */
+const createOpeningStatusGetter = lruMemoize(minute =>
+  weakMapMemoize(({ hours, timeZone }) =>
+    getOpeningStatus(hours, toCachedLocalDateTime(minute, timeZone)),
+  ),
+);
+
 /** The domain's opening status of `location` now, in its own time zone. */
-export function selectOpeningStatus(state, { hours, timeZone }) {
-  return getOpeningStatus(
-    hours,
-    toCachedLocalDateTime(selectCurrentMinute(state), timeZone),
-  );
+export function selectOpeningStatus(state, location) {
+  return createOpeningStatusGetter(selectCurrentMinute(state))(location);
 }
