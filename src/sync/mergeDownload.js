@@ -1,4 +1,5 @@
 import { isDateInRange } from '@dropline/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
   filterRecords,
   groupBy,
@@ -31,8 +32,10 @@ export function mergeDownload(snapshot, download, { date, today, syncedAt }) {
       downloadedRecords,
     );
   };
-  const isOtherRetainedDate = recordDate =>
-    recordDate !== date && isDateInRange(recordDate, today);
+  // Thousands of records share a few dates.
+  const isOtherRetainedDate = weakMapMemoize(
+    recordDate => recordDate !== date && isDateInRange(recordDate, today),
+  );
 
   replaceRecords('days', [{ id: date, syncedAt }], day =>
     isOtherRetainedDate(day.id),
