@@ -33,6 +33,7 @@ export function SearchField({
   const textColors = useTextColorStyles();
   const isDark = useIsDark();
   const { background, text, hint } = VARIANT_COLORS[variant];
+  // React Compiler caches the clear button by this, and not by each new `value`.
   const hasText = value !== '';
   return (
     <View style={[styles.field, backgrounds[background], style]}>

@@ -64,6 +64,7 @@ export function Sheet({
     }
   }, [isVisible, closeCount]);
 
+  // Stable callbacks let `SheetFrame` reuse its `ActionSheet` element.
   const requestClose = useCallback(() => {
     visiblePropsRef.current.onClose();
     return false;

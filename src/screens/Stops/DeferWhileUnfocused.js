@@ -8,7 +8,7 @@ function createDeferringStore(store, navigation, clock) {
   function subscribe(listener) {
     let timer;
 
-    function notifyListener() {
+    function notifyOrDefer() {
       clock.clearTimeout(timer);
       if (navigation.isFocused()) {
         listener();
@@ -17,11 +17,8 @@ function createDeferringStore(store, navigation, clock) {
       }
     }
 
-    const unsubscribeFromStore = store.subscribe(notifyListener);
-    const unsubscribeFromFocus = navigation.addListener(
-      'focus',
-      notifyListener,
-    );
+    const unsubscribeFromStore = store.subscribe(notifyOrDefer);
+    const unsubscribeFromFocus = navigation.addListener('focus', notifyOrDefer);
     return () => {
       clock.clearTimeout(timer);
       unsubscribeFromStore();

@@ -7,6 +7,7 @@ import {
   renderApp,
 } from '../../../test/renderApp';
 import { openStop } from '../../../test/stopDetailHelpers';
+import * as dayProgressBarModule from './DayProgressBar';
 import * as stopsHeaderModule from './StopsHeader';
 
 afterEach(() => jest.restoreAllMocks());
@@ -78,16 +79,19 @@ test('a line update renders no row that already waits to sync', async () => {
   expect(await listRenderedRows(markCassetteDone)).toEqual([]);
 });
 
-test('a line update does not render the header of Stops', async () => {
-  const renderHeader = jest.spyOn(stopsHeaderModule, 'StopsHeader');
+test.each([
+  ['StopsHeader', stopsHeaderModule],
+  ['DayProgressBar', dayProgressBarModule],
+])('a line update does not render %s', async (name, componentModule) => {
+  const renderSpy = jest.spyOn(componentModule, name);
   await renderApp();
   await startFirstStop();
-  renderHeader.mockClear();
+  renderSpy.mockClear();
 
   await markCassetteDone();
   await flushDeferredRender();
 
-  expect(renderHeader).not.toHaveBeenCalled();
+  expect(renderSpy).not.toHaveBeenCalled();
 });
 
 test('Complete renders only its row and the next stop’s', async () => {

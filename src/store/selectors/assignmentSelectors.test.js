@@ -10,6 +10,8 @@ let device;
 
 beforeEach(async () => {
   device = await signInDevice(createTestServer(buildTeamRecords()), 'sam');
+  // Fills the cache, which each test's write must then keep or invalidate.
+  device.select(selectVisibleDays);
 });
 
 function getDay(collectorId) {
@@ -26,9 +28,7 @@ test('a write keeps the day object of every other collector', async () => {
   expect(getDay('marcus')).toBe(previousDay);
 });
 
-test('a day has the change to a stop that is not its first', async () => {
-  getDay('dana');
-
+test('a day includes an update to an assignment other than its first', async () => {
   await device.run(startAssignment('stop-2'));
 
   expect(getDay('dana').assignments.map(({ status }) => status)).toEqual([
@@ -38,9 +38,7 @@ test('a day has the change to a stop that is not its first', async () => {
   ]);
 });
 
-test('a day loses its last stop when that is reassigned', async () => {
-  getDay('dana');
-
+test('a day omits its last assignment after that is reassigned', async () => {
   await device.run(reassignAssignments(['stop-3'], 'marcus'));
 
   expect(getDay('dana').assignments.map(({ id }) => id)).toEqual([
